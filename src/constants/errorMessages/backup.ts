@@ -1,0 +1,1 @@
+export const BACKUP_ERROR_MESSAGES = {} as const;

@@ -1,0 +1,1 @@
+export const EVIDENCE_ERROR_MESSAGES = {} as const;

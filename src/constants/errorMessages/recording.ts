@@ -1,0 +1,1 @@
+export const RECORDING_ERROR_MESSAGES = {} as const;

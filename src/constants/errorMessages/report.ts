@@ -1,0 +1,1 @@
+export const REPORT_ERROR_MESSAGES = {} as const;

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { SqlValue } from '../types/database';
+
+export const booleanColumn = z.number().transform(value => value !== 0);
+
+export function createJsonColumn<Value>(schema: z.ZodType<Value>): z.ZodType<Value> {
+  return z
+    .string()
+    .transform((json): unknown => JSON.parse(json))
+    .pipe(schema);
+}
+
+/** Stores a boolean as 0 or 1, and an array or object as JSON. */
+export function toColumnValue(value: unknown): SqlValue {
+  if (value === null || typeof value === 'string' || typeof value === 'number') {
+    return value;
+  }
+  return typeof value === 'boolean' ? Number(value) : JSON.stringify(value);
+}
+
+export function toColumnName(propertyName: string): string {
+  return propertyName.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+}
+
+export function toPropertyName(columnName: string): string {
+  return columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+}

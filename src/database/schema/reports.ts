@@ -1,0 +1,13 @@
+export const REPORT_SCHEMA = [
+  `CREATE TABLE reports (
+    id TEXT PRIMARY KEY,
+    case_id TEXT NOT NULL REFERENCES cases (id) ON DELETE CASCADE,
+    options TEXT NOT NULL,
+    volumes TEXT NOT NULL,
+    page_count INTEGER NOT NULL,
+    size_bytes INTEGER NOT NULL,
+    status TEXT NOT NULL,
+    created_at INTEGER NOT NULL
+  )`,
+  'CREATE INDEX reports_by_date ON reports (case_id, created_at)',
+];

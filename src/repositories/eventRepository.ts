@@ -1,0 +1,146 @@
+import { booleanColumn, createJsonColumn } from '../database/columns';
+import { insertRow, selectRow, selectRows, updateRow } from '../database/statements';
+import { SqlExecutor, SqlValue } from '../types/database';
+import { LocalDate, LocalTime, Timestamp } from '../types/dates';
+import {
+  EventFields,
+  eventLinksSchema,
+  EventQuery,
+  TimelineEvent,
+  timelineEventSchema,
+} from '../types/event';
+import { MonthCount, monthCountSchema, PageRange } from '../types/paging';
+import { ALL_ROWS } from '../utils/paging';
+import { EVENT_LINK_COLUMNS, replaceEventLinks } from './eventLinkRepository';
+
+const SELECT_EVENTS = `SELECT *, ${EVENT_LINK_COLUMNS} FROM events`;
+
+const eventRowSchema = timelineEventSchema.extend({
+  isKey: booleanColumn,
+  evidenceIds: createJsonColumn(eventLinksSchema.shape.evidenceIds),
+  recordingIds: createJsonColumn(eventLinksSchema.shape.recordingIds),
+  logIds: createJsonColumn(eventLinksSchema.shape.logIds),
+  messageLinks: createJsonColumn(eventLinksSchema.shape.messageLinks),
+});
+
+function buildFilter({ caseId, categories = [], isKeyOnly }: EventQuery): {
+  condition: string;
+  parameters: SqlValue[];
+} {
+  const conditions = ['case_id = ?'];
+  if (categories.length > 0) {
+    conditions.push(`category IN (${categories.map(() => '?').join(', ')})`);
+  }
+  if (isKeyOnly) {
+    conditions.push('is_key = 1');
+  }
+  return { condition: conditions.join(' AND '), parameters: [caseId, ...categories] };
+}
+
+/** NULL sorts first, so an event without a time precedes the timed events of its day. */
+function buildOrder(sortOrder: EventQuery['sortOrder'] = 'oldestFirst'): string {
+  const direction = sortOrder === 'newestFirst' ? 'DESC' : 'ASC';
+  return ['date', 'time', 'created_at', 'row_id']
+    .map(column => `${column} ${direction}`)
+    .join(', ');
+}
+
+export async function insertEvent(executor: SqlExecutor, event: TimelineEvent): Promise<void> {
+  const { evidenceIds, recordingIds, logIds, messageLinks, ...columns } = event;
+  await insertRow(executor, 'events', columns);
+  await replaceEventLinks(executor, event.id, { evidenceIds, recordingIds, logIds, messageLinks });
+}
+
+export async function updateEvent(
+  executor: SqlExecutor,
+  eventId: string,
+  changes: EventFields & { updatedAt: Timestamp },
+): Promise<void> {
+  const { evidenceIds, recordingIds, logIds, messageLinks, ...columns } = changes;
+  await updateRow(executor, 'events', eventId, columns);
+  await replaceEventLinks(executor, eventId, { evidenceIds, recordingIds, logIds, messageLinks });
+}
+
+export async function deleteEventRow(executor: SqlExecutor, eventId: string): Promise<void> {
+  await executor.execute('DELETE FROM events WHERE id = ?', [eventId]);
+}
+
+export function getEvent(executor: SqlExecutor, eventId: string): Promise<TimelineEvent> {
+  return selectRow(executor, eventRowSchema, `${SELECT_EVENTS} WHERE id = ?`, [eventId]);
+}
+
+export function listEvents(
+  executor: SqlExecutor,
+  query: EventQuery,
+  { limit, offset }: PageRange = ALL_ROWS,
+): Promise<TimelineEvent[]> {
+  const { condition, parameters } = buildFilter(query);
+  return selectRows(
+    executor,
+    eventRowSchema,
+    `${SELECT_EVENTS} WHERE ${condition} ORDER BY ${buildOrder(query.sortOrder)} LIMIT ? OFFSET ?`,
+    [...parameters, limit, offset],
+  );
+}
+
+/** `itemId` identifies an evidence item, a recording or a log entry. */
+export function listCitingEvents(executor: SqlExecutor, itemId: string): Promise<TimelineEvent[]> {
+  return selectRows(
+    executor,
+    eventRowSchema,
+    `${SELECT_EVENTS} WHERE id IN (
+       SELECT event_id FROM event_evidence WHERE evidence_id = ?
+       UNION ALL SELECT event_id FROM event_recordings WHERE recording_id = ?
+       UNION ALL SELECT event_id FROM event_log_entries WHERE log_entry_id = ?
+     ) ORDER BY ${buildOrder()}`,
+    [itemId, itemId, itemId],
+  );
+}
+
+/** Returns the months that have matching events, in the query's sort order. */
+export async function countEventsByMonth(
+  executor: SqlExecutor,
+  query: EventQuery,
+): Promise<MonthCount[]> {
+  const { condition, parameters } = buildFilter(query);
+  const months = await selectRows(
+    executor,
+    monthCountSchema,
+    `SELECT substr(date, 1, 7) AS month, count(*) AS row_count
+     FROM events WHERE ${condition} GROUP BY month ORDER BY month`,
+    parameters,
+  );
+  return query.sortOrder === 'newestFirst' ? months.reverse() : months;
+}
+
+/** Returns the event's index in the query's result, or null when the query excludes it. */
+export async function findEventIndex(
+  executor: SqlExecutor,
+  query: EventQuery,
+  eventId: string,
+): Promise<number | null> {
+  const { condition, parameters } = buildFilter(query);
+  const [row] = await executor.execute(
+    `SELECT row_index FROM (
+       SELECT row_id, row_number() OVER (ORDER BY ${buildOrder(query.sortOrder)}) - 1 AS row_index
+       FROM events WHERE ${condition}
+     ) WHERE row_id = (SELECT row_id FROM events WHERE id = ?)`,
+    [...parameters, eventId],
+  );
+  return row ? Number(row.row_index) : null;
+}
+
+export async function findNextEvent(
+  executor: SqlExecutor,
+  caseId: string,
+  after: { date: LocalDate; time: LocalTime },
+): Promise<TimelineEvent | null> {
+  const [event] = await selectRows(
+    executor,
+    eventRowSchema,
+    `${SELECT_EVENTS} WHERE case_id = ? AND date >= ? AND (date > ? OR time > ?)
+     ORDER BY ${buildOrder()} LIMIT 1`,
+    [caseId, after.date, after.date, after.time],
+  );
+  return event ?? null;
+}

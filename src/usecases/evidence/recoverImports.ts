@@ -1,0 +1,3 @@
+import { AppDependencies } from '../../types/dependencies';
+
+export async function recoverImports(_dependencies: AppDependencies): Promise<void> {}

@@ -1,0 +1,3 @@
+import { runCleanups } from '../fixtures/cleanups';
+
+afterEach(runCleanups);

@@ -1,0 +1,14 @@
+import 'react-native-gesture-handler/jestSetup';
+import '@shopify/flash-list/jestSetup';
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Screens wait for real SQLite, files and Chromium.
+configure({ asyncUtilTimeout: 30_000 });
