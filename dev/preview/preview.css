@@ -1,0 +1,58 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: #f5f7fa;
+  color: #16202f;
+  -webkit-font-smoothing: antialiased;
+}
+
+@media (prefers-color-scheme: dark) {
+  body {
+    background: #0f141d;
+    color: #e9edf3;
+  }
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone's scroll indicators take no width. */
+* {
+  scrollbar-width: none;
+}
+
+/* The app draws its own focus state on text fields. */
+input[dir]:focus,
+textarea:focus {
+  outline: none;
+}
+
+/* native-stack sets `display: none` on a covered screen. FlashList then measures a height of 0
+   for each row and mounts them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* Approximates the largest system text size. react-native-web drops `maxFontSizeMultiplier` and
+   `allowFontScaling`, so icons and tab labels are exempted here. */
+.large-text [dir='auto']:not([style*='MaterialDesignIcons'], [role='tablist'] *, [dir='auto'] *) {
+  zoom: 2;
+}
+
+.preview-status {
+  margin: auto;
+  padding: 32px;
+  font:
+    16px/24px Inter-Regular,
+    sans-serif;
+  text-align: center;
+}

@@ -1,0 +1,43 @@
+import { LifecycleState } from '../../src/types/services/system';
+import { FakeLifecycle } from '../../test/fakes/fakeLifecycle';
+import { DeviceSettings, getDeviceSettings, saveDeviceSettings } from '../browser/deviceSettings';
+import { clearFaults, Fault, injectFault } from '../browser/faults';
+import { sendIncomingFiles } from '../browser/fileInputPickers';
+import { invalidateBiometricCredential } from '../browser/simulatedBiometrics';
+
+/** Controls the simulated phone. The panel beside the frame and the Chromium tests both call it. */
+export interface PreviewApi {
+  setDeviceSettings(changes: Partial<DeviceSettings>): void;
+  setLifecycleState(state: LifecycleState): void;
+  pressBackButton(): void;
+  enrollNewBiometric(): void;
+  sendIncomingFiles(files: File[]): void;
+  injectFault(fault: Fault): void;
+  clearFaults(): void;
+}
+
+declare global {
+  interface Window {
+    preview: PreviewApi;
+  }
+}
+
+function applyTextSize(): void {
+  document.body.classList.toggle('large-text', getDeviceSettings().isTextLarge);
+}
+
+export function installPreviewApi(lifecycle: FakeLifecycle): void {
+  applyTextSize();
+  window.preview = {
+    setDeviceSettings(changes) {
+      saveDeviceSettings(changes);
+      applyTextSize();
+    },
+    setLifecycleState: lifecycle.emitState,
+    pressBackButton: lifecycle.pressBackButton,
+    enrollNewBiometric: invalidateBiometricCredential,
+    sendIncomingFiles,
+    injectFault,
+    clearFaults,
+  };
+}
