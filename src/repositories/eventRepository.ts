@@ -1,5 +1,5 @@
 import { booleanColumn, createJsonColumn } from '../database/columns';
-import { insertRow, selectRow, selectRows, updateRow } from '../database/statements';
+import { insertRow, selectNumber, selectRow, selectRows, updateRow } from '../database/statements';
 import { SqlExecutor, SqlValue } from '../types/database';
 import { LocalDate, LocalTime, Timestamp } from '../types/dates';
 import {
@@ -9,7 +9,7 @@ import {
   TimelineEvent,
   timelineEventSchema,
 } from '../types/event';
-import { MonthCount, monthCountSchema, PageRange } from '../types/paging';
+import { MonthCount, monthCountSchema, PageRange, SortOrder } from '../types/paging';
 import { ALL_ROWS } from '../utils/paging';
 import { EVENT_LINK_COLUMNS, replaceEventLinks } from './eventLinkRepository';
 
@@ -37,12 +37,11 @@ function buildFilter({ caseId, categories = [], isKeyOnly }: EventQuery): {
   return { condition: conditions.join(' AND '), parameters: [caseId, ...categories] };
 }
 
-/** NULL sorts first, so an event without a time precedes the timed events of its day. */
-function buildOrder(sortOrder: EventQuery['sortOrder'] = 'oldestFirst'): string {
-  const direction = sortOrder === 'newestFirst' ? 'DESC' : 'ASC';
-  return ['date', 'time', 'created_at', 'row_id']
-    .map(column => `${column} ${direction}`)
-    .join(', ');
+/** On one date, a year precedes a month and a month a day; NULL (no time) precedes any time. */
+function buildOrder(sortOrder?: SortOrder): string {
+  return sortOrder === 'newestFirst'
+    ? 'date DESC, date_precision, time DESC, created_at DESC, row_id DESC'
+    : 'date, date_precision DESC, time, created_at, row_id';
 }
 
 export async function insertEvent(executor: SqlExecutor, event: TimelineEvent): Promise<void> {
@@ -97,6 +96,10 @@ export function listCitingEvents(executor: SqlExecutor, itemId: string): Promise
   );
 }
 
+export function countEvents(executor: SqlExecutor, caseId: string): Promise<number> {
+  return selectNumber(executor, 'SELECT count(*) FROM events WHERE case_id = ?', [caseId]);
+}
+
 /** Returns the months that have matching events, in the query's sort order. */
 export async function countEventsByMonth(
   executor: SqlExecutor,
@@ -106,7 +109,7 @@ export async function countEventsByMonth(
   const months = await selectRows(
     executor,
     monthCountSchema,
-    `SELECT substr(date, 1, 7) AS month, count(*) AS row_count
+    `SELECT substr(date, 1, iif(date_precision = 'year', 4, 7)) AS month, count(*) AS row_count
      FROM events WHERE ${condition} GROUP BY month ORDER BY month`,
     parameters,
   );

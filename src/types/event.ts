@@ -22,9 +22,7 @@ export const eventLinksSchema = z.object({
 });
 export type EventLinks = z.infer<typeof eventLinksSchema>;
 
-export const timelineEventSchema = eventLinksSchema.extend({
-  id: z.string(),
-  caseId: z.string(),
+export const eventFieldsSchema = eventLinksSchema.extend({
   title: z.string(),
   /** The first day of the period that `datePrecision` names. */
   date: localDateSchema,
@@ -34,11 +32,16 @@ export const timelineEventSchema = eventLinksSchema.extend({
   category: z.enum(EVENT_CATEGORIES),
   description: z.string().nullable(),
   isKey: z.boolean(),
+});
+export type EventFields = z.infer<typeof eventFieldsSchema>;
+
+export const timelineEventSchema = eventFieldsSchema.extend({
+  id: z.string(),
+  caseId: z.string(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
-export type EventFields = Omit<TimelineEvent, 'id' | 'caseId' | 'createdAt' | 'updatedAt'>;
 
 export interface EventQuery {
   caseId: string;

@@ -7,6 +7,6 @@ export interface PageRange {
 
 export type SortOrder = 'oldestFirst' | 'newestFirst';
 
-/** `month` is `YYYY-MM`. */
+/** `month` is `YYYY-MM`, or `YYYY` for rows that are dated by year only. */
 export const monthCountSchema = z.object({ month: z.string(), rowCount: z.number() });
 export type MonthCount = z.infer<typeof monthCountSchema>;

@@ -12,6 +12,19 @@ export function createTaskQueue(): TaskQueue {
   };
 }
 
+/** Returns a function that writes one value at a time and skips values that were superseded. */
+export function createLatestValueWriter<Value>(
+  writeValue: (value: Value) => Promise<void>,
+): (value: Value) => Promise<void> {
+  const enqueueTask = createTaskQueue();
+  let latestRevision = 0;
+  return value => {
+    latestRevision += 1;
+    const revision = latestRevision;
+    return enqueueTask(async () => (revision === latestRevision ? writeValue(value) : undefined));
+  };
+}
+
 /** React Native's AbortSignal has no `throwIfAborted` method. */
 export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) {

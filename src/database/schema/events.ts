@@ -26,7 +26,8 @@ export const EVENT_SCHEMA = [
     created_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL
   )`,
-  'CREATE INDEX events_by_date ON events (case_id, date, time, created_at, row_id, category, is_key)',
+  `CREATE INDEX events_by_date
+    ON events (case_id, date, date_precision DESC, time, created_at, row_id, category, is_key)`,
   ...buildSearchIndexStatements('events', ['title', 'description']),
 
   ...buildLinkTableStatements('event_evidence', 'evidence_id', 'evidence'),

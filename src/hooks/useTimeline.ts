@@ -1,0 +1,41 @@
+import { QueryResult } from '../store/api';
+import { useUpdateSettingsMutation } from '../store/settingsApi';
+import { useGetTimelineOutlineQuery, useListTimelinePageQuery } from '../store/timelineApi';
+import { selectTimelineView, setTimelineFilter, TimelineFilter } from '../store/timelineSlice';
+import { SortOrder } from '../types/paging';
+import { TimelineOutline } from '../usecases/timeline/getTimelineOutline';
+import { getPageRange } from '../utils/paging';
+import { useAppDispatch, useAppSelector } from './useAppStore';
+import { useSettings } from './useSettings';
+
+interface Timeline {
+  outlineQuery: QueryResult<TimelineOutline>;
+  filter: TimelineFilter;
+  sortOrder: SortOrder;
+  setFilter(filter: TimelineFilter): void;
+  setSortOrder(sortOrder: SortOrder): void;
+}
+
+export function useTimeline(caseId: string): Timeline {
+  const dispatch = useAppDispatch();
+  const [updateSettings] = useUpdateSettingsMutation();
+  const sortOrder = useSettings().timelineSortOrder;
+  const { filter, savedEvent } = useAppSelector(state => selectTimelineView(state, caseId));
+  const query = { caseId, sortOrder, ...filter };
+
+  // Loads the first page together with the outline, so that rows mount with their content.
+  useListTimelinePageQuery({ query, range: getPageRange(0) });
+  const outlineQuery = useGetTimelineOutlineQuery({ query, savedEvent });
+
+  return {
+    outlineQuery,
+    filter,
+    sortOrder,
+    setFilter: nextFilter => dispatch(setTimelineFilter({ caseId, filter: nextFilter })),
+    setSortOrder(timelineSortOrder) {
+      // Clears savedEvent, so that the reversed list starts at its top.
+      dispatch(setTimelineFilter({ caseId, filter }));
+      updateSettings({ timelineSortOrder });
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const importSlice = createSlice({ name: 'import', initialState: {}, reducers: {} });

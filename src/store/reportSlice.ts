@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const reportSlice = createSlice({ name: 'report', initialState: {}, reducers: {} });

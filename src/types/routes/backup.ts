@@ -1,0 +1,5 @@
+export type BackupRouteParams = {
+  Backup: undefined;
+  Restore: undefined;
+  ShareOriginals: { reportId: string };
+};

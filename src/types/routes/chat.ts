@@ -1,0 +1,4 @@
+export type ChatRouteParams = {
+  /** `messageIndex` is the message to show first. */
+  Chat: { evidenceId: string; messageIndex?: number };
+};

@@ -1,0 +1,3 @@
+export type LogRouteParams = {
+  LogEntryDetail: { logEntryId: string };
+};

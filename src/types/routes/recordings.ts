@@ -1,0 +1,3 @@
+export type RecordingRouteParams = {
+  RecordingDetail: { recordingId: string };
+};

@@ -1,0 +1,4 @@
+export type ReportRouteParams = {
+  ReportBuilder: { caseId: string };
+  ReportPreview: { reportId: string };
+};
