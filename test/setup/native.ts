@@ -12,3 +12,8 @@ jest.mock(
 
 // Screens wait for real SQLite, files and Chromium.
 configure({ asyncUtilTimeout: 30_000 });
+
+// Real I/O finishes between a test's steps, where no act() scope can cover its state updates.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

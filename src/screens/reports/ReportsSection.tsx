@@ -1,0 +1,5 @@
+import { ReactNode } from 'react';
+
+export function ReportsSection(_props: { caseId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { ReactNode } from 'react';
+import { SortToggle } from '../../components/timeline/SortToggle';
+import { TimelineFilterBar } from '../../components/timeline/TimelineFilterBar';
+import { TimelineList } from '../../components/timeline/TimelineList';
+import { UnsavedEventBanner } from '../../components/timeline/UnsavedEventBanner';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { FloatingButton } from '../../components/ui/FloatingButton';
+import { NoMatchesState } from '../../components/ui/NoMatchesState';
+import { QueryView } from '../../components/ui/QueryView';
+import { useTimeline } from '../../hooks/useTimeline';
+import { NO_TIMELINE_FILTER } from '../../store/timelineSlice';
+
+export function TimelineSection({ caseId }: { caseId: string }): ReactNode {
+  const navigation = useNavigation();
+  const { outlineQuery, filter, sortOrder, setFilter, setSortOrder } = useTimeline(caseId);
+  const addEvent = (): void => navigation.navigate('NewEvent', { caseId });
+
+  return (
+    <>
+      <UnsavedEventBanner caseId={caseId} />
+      <QueryView query={outlineQuery}>
+        {outline =>
+          outline.unfilteredCount === 0 ? (
+            <EmptyState
+              illustration="timeline"
+              title="No events yet"
+              message="Note what happened and when. If you don’t remember the day, a month or a year is enough."
+            >
+              <Button label="Add event" icon="plus" onPress={addEvent} />
+            </EmptyState>
+          ) : (
+            <>
+              <TimelineFilterBar
+                filter={filter}
+                eventCount={outline.unfilteredCount}
+                onChange={setFilter}
+              />
+              {outline.months.length === 0 ? (
+                <NoMatchesState onClearFilters={() => setFilter(NO_TIMELINE_FILTER)} />
+              ) : (
+                <TimelineList
+                  outline={outline}
+                  headerAction={<SortToggle sortOrder={sortOrder} onChange={setSortOrder} />}
+                  onPressEvent={eventId => navigation.navigate('EventDetail', { eventId })}
+                />
+              )}
+              <FloatingButton label="Add event" onPress={addEvent} />
+            </>
+          )
+        }
+      </QueryView>
+    </>
+  );
+}
