@@ -5,7 +5,10 @@ import { Plugin, PreviewServer, ViteDevServer } from 'vite';
 import { z } from 'zod';
 
 // Vite's configuration can import only ES modules, and dev/node is CommonJS for Jest.
-const { createChromiumRenderer }: typeof import('../node/chromiumRenderer') = requireTypeScript('../node/chromiumRenderer', import.meta.url);
+const { createChromiumRenderer }: typeof import('../node/chromiumRenderer') = requireTypeScript(
+  '../node/chromiumRenderer',
+  import.meta.url,
+);
 
 const points = z.number().nonnegative();
 const printRequestSchema = z.object({
