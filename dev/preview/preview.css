@@ -42,9 +42,9 @@ textarea:focus {
   visibility: hidden;
 }
 
-/* Approximates the largest system text size. react-native-web drops `maxFontSizeMultiplier` and
-   `allowFontScaling`, so icons and tab labels are exempted here. */
-.large-text [dir='auto']:not([style*='MaterialDesignIcons'], [role='tablist'] *, [dir='auto'] *) {
+/* Approximates a system text size of 200%. Icons keep their size, as on a phone.
+   `maxFontSizeMultiplier` has no effect, because react-native-web drops it. */
+.large-text [dir='auto']:not([style*='MaterialDesignIcons'], [dir='auto'] *) {
   zoom: 2;
 }
 
@@ -55,4 +55,21 @@ textarea:focus {
     16px/24px Inter-Regular,
     sans-serif;
   text-align: center;
+}
+
+.pin-hint {
+  position: fixed;
+  top: 0;
+  left: 50%;
+  margin: 6px 0;
+  padding: 4px 12px;
+  border-radius: 12px;
+  background: #f2be63;
+  color: #16202f;
+  font:
+    12px/16px Inter-SemiBold,
+    sans-serif;
+  white-space: nowrap;
+  translate: -50%;
+  pointer-events: none;
 }

@@ -1,9 +1,10 @@
 import { LifecycleState } from '../../src/types/services/system';
 import { FakeLifecycle } from '../../test/fakes/fakeLifecycle';
-import { DeviceSettings, getDeviceSettings, saveDeviceSettings } from '../browser/deviceSettings';
+import { DeviceSettings, saveDeviceSettings } from '../browser/deviceSettings';
 import { clearFaults, Fault, injectFault } from '../browser/faults';
 import { sendIncomingFiles } from '../browser/fileInputPickers';
 import { invalidateBiometricCredential } from '../browser/simulatedBiometrics';
+import { applyTextSize, startTextSizeEmulation } from './textSize';
 
 /** Controls the simulated phone. The panel beside the frame and the Chromium tests both call it. */
 export interface PreviewApi {
@@ -22,12 +23,8 @@ declare global {
   }
 }
 
-function applyTextSize(): void {
-  document.body.classList.toggle('large-text', getDeviceSettings().isTextLarge);
-}
-
 export function installPreviewApi(lifecycle: FakeLifecycle): void {
-  applyTextSize();
+  startTextSizeEmulation();
   window.preview = {
     setDeviceSettings(changes) {
       saveDeviceSettings(changes);

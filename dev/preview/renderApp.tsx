@@ -1,11 +1,13 @@
 import { Root } from 'react-dom/client';
 import { App } from '../../App';
+import { AppServices } from '../../src/types/dependencies';
 import { createFakeLifecycle } from '../../test/fakes/fakeLifecycle';
 import { createBrowserServices } from '../browser/createBrowserServices';
 import { startFileServiceWorker } from '../browser/fileUrls';
 import { loadFonts } from '../browser/fonts';
 import { installPreviewApi } from './previewApi';
 import { finishRequestedReset } from './resetStorage';
+import { showPinHint } from './showPinHint';
 
 const TAB_LOCK_NOTICE_DELAY_MS = 1000;
 
@@ -33,6 +35,17 @@ async function acquireTabLock(root: Root): Promise<void> {
   clearTimeout(noticeTimer);
 }
 
+async function openSample(root: Root, services: AppServices): Promise<void> {
+  renderStatus(root, 'Loading the sample case…');
+  const { loadSample } = await import('../sample/loadSample');
+  await loadSample(services);
+  // Otherwise a reload would restore the sample after the user has deleted it.
+  window.parent.history.replaceState(null, '', '/');
+  if (window.parent === window) {
+    showPinHint();
+  }
+}
+
 export async function renderApp(root: Root): Promise<void> {
   const lifecycle = createFakeLifecycle();
   const services = createBrowserServices(lifecycle);
@@ -40,6 +53,9 @@ export async function renderApp(root: Root): Promise<void> {
   try {
     await Promise.all([acquireTabLock(root), loadFonts(), startFileServiceWorker()]);
     await finishRequestedReset();
+    if (new URLSearchParams(location.search).has('sample')) {
+      await openSample(root, services);
+    }
     root.render(<App services={services} />);
   } catch (error) {
     renderStatus(root, `The preview could not start. ${error}`);

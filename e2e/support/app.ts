@@ -20,12 +20,14 @@ export async function launchApp(page: Page): Promise<void> {
 
 /** Accepts the Notice, skips the lock and stops at the empty Cases screen. */
 export async function openFreshInstall(page: Page): Promise<void> {
-  await launchApp(page);
-  await getButton(page, 'I understand').click();
-  const skipButton = getButton(page, /^Skip/);
-  await skipButton.or(getVisibleText(page, 'Create your first case')).waitFor();
-  if (await skipButton.isVisible()) {
-    await skipButton.click();
+  await page.goto('/');
+  const acceptButton = getButton(page, 'I understand');
+  await acceptButton
+    .or(getVisibleText(page, 'Create your first case'))
+    .waitFor({ timeout: STARTUP_TIMEOUT_MS });
+  if (await acceptButton.isVisible()) {
+    await acceptButton.click();
+    await getButton(page, /^Skip/).click();
   }
   await getVisibleText(page, 'Create your first case').waitFor();
 }
@@ -52,5 +54,10 @@ export async function openSample(page: Page): Promise<void> {
 export async function createCase(page: Page, title: string): Promise<void> {
   await getButton(page, 'New case').click();
   await page.getByRole('textbox', { name: /title/i }).fill(title);
-  await getButton(page, /^(Save|Create)/).click();
+  await getButton(page, 'Save case').click();
+  await getVisibleText(page, 'No events yet').waitFor();
+}
+
+export async function openSection(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name }).click();
 }
