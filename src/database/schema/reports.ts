@@ -6,6 +6,9 @@ export const REPORT_SCHEMA = [
     volumes TEXT NOT NULL,
     page_count INTEGER NOT NULL,
     size_bytes INTEGER NOT NULL,
+    listed_evidence TEXT NOT NULL,
+    listed_recordings TEXT NOT NULL,
+    failed_exhibits TEXT NOT NULL,
     status TEXT NOT NULL,
     created_at INTEGER NOT NULL
   )`,
