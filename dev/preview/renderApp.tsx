@@ -59,6 +59,6 @@ export async function renderApp(root: Root): Promise<void> {
     root.render(<App services={services} />);
   } catch (error) {
     renderStatus(root, `The preview could not start. ${error}`);
-    throw error;
+    console.error(error);
   }
 }
