@@ -1,1 +1,5 @@
-export const LOCK_ERROR_MESSAGES = {} as const;
+export const LOCK_ERROR_MESSAGES = {
+  invalidPin: 'A PIN has 4 to 8 digits.',
+  biometricsNotConfirmed: 'The scan did not succeed, so this stays off.',
+  wipeNotStarted: 'Nothing could be deleted. Restart the phone, then try again.',
+} as const;

@@ -2,6 +2,7 @@ import { DATABASE_FILE_NAME, openDatabase } from '../../database/openDatabase';
 import { Database } from '../../types/database';
 import { AppServices } from '../../types/dependencies';
 import { resolveDataPath } from '../../utils/paths';
+import { finishPendingWipe } from '../settings/finishPendingWipe';
 
 const DATABASE_KEY_BYTE_COUNT = 32;
 
@@ -9,6 +10,7 @@ const DATABASE_KEY_BYTE_COUNT = 32;
 export async function openAppDatabase(services: AppServices): Promise<Database> {
   const { crypto, databaseDriver, fileStore, secretStore } = services;
   await fileStore.prepareDirectories();
+  await finishPendingWipe(services);
 
   if (!(await fileStore.exists(resolveDataPath(fileStore, DATABASE_FILE_NAME)))) {
     // The iOS keychain outlives an uninstall, so a fresh install can hold an old PIN.
