@@ -1,6 +1,7 @@
 import { SqlRow } from '../../src/types/database';
 import { DatabaseDriver } from '../../src/types/services/storage';
 import { addFaultInjection } from './faults';
+import { retryTask } from './retryTask';
 import { SqliteRequest, SqliteResponse } from './sqliteWorker';
 
 const MAX_OPEN_ATTEMPT_COUNT = 3;
@@ -16,30 +17,29 @@ function sendRequest(worker: Worker, request: SqliteRequest): Promise<SqlRow[]> 
         reject(new Error(data.errorMessage));
       }
     };
+    worker.onerror = () => reject(new Error('sqliteWorker failed to load'));
     worker.postMessage(request, [port2]);
   });
 }
 
-/** Retries because sqlite-wasm disables OPFS when its setup takes over 4 s, as under CPU load. */
 async function startWorker(path: string): Promise<Worker> {
-  for (let attemptCount = 1; ; attemptCount += 1) {
-    const worker = new Worker(new URL('./sqliteWorker.ts', import.meta.url), { type: 'module' });
-    try {
-      await sendRequest(worker, { type: 'open', path });
-      return worker;
-    } catch (error) {
-      worker.terminate();
-      if (attemptCount === MAX_OPEN_ATTEMPT_COUNT) {
-        throw error;
-      }
-    }
+  const worker = new Worker(new URL('./sqliteWorker.ts', import.meta.url), { type: 'module' });
+  try {
+    await sendRequest(worker, { type: 'open', path });
+    return worker;
+  } catch (error) {
+    worker.terminate();
+    throw error;
   }
 }
 
 /** Ignores `encryptionKey`: sqlite-wasm has no SQLCipher, so the preview's data is unencrypted. */
 export const wasmSqliteDriver: DatabaseDriver = {
   async openConnection({ directory, fileName }) {
-    const worker = await startWorker(`${directory}/${fileName}`);
+    // sqlite-wasm disables OPFS when its setup takes over 4 s, as it can under CPU load.
+    const worker = await retryTask(MAX_OPEN_ATTEMPT_COUNT, () =>
+      startWorker(`${directory}/${fileName}`),
+    );
     let isClosed = false;
     return addFaultInjection({
       async execute(sql, parameters = []) {

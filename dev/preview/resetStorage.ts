@@ -1,4 +1,7 @@
+import { retryTask } from '../browser/retryTask';
+
 const REQUEST_KEY = 'isResetRequested';
+const MAX_DELETE_ATTEMPT_COUNT = 60;
 
 /** The running app holds the database file open, so the next page load does the erasing. */
 export function requestReset(): void {
@@ -12,7 +15,10 @@ export async function finishRequestedReset(): Promise<void> {
   }
   const rootDirectory = await navigator.storage.getDirectory();
   for (const name of await Array.fromAsync(rootDirectory.keys())) {
-    await rootDirectory.removeEntry(name, { recursive: true });
+    // The previous page's SQLite worker keeps its file open for about 2 s after the unload.
+    await retryTask(MAX_DELETE_ATTEMPT_COUNT, () =>
+      rootDirectory.removeEntry(name, { recursive: true }),
+    );
   }
   localStorage.clear();
   sessionStorage.clear();

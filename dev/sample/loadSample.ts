@@ -3,10 +3,12 @@ import { getSettings, updateSettings } from '../../src/repositories/settingsRepo
 import { AppDependencies, AppServices } from '../../src/types/dependencies';
 import { deleteCase } from '../../src/usecases/cases/deleteCase';
 import { saveCase } from '../../src/usecases/cases/saveCase';
+import { setPin } from '../../src/usecases/lock/setPin';
 import { startApp } from '../../src/usecases/startup/startApp';
 import { addSampleRecords } from './addSampleRecords';
 import { HOUSE_SALE_CASE } from './content/houseSaleCase';
 import { SEPARATION_CASE } from './content/separationCase';
+import { SAMPLE_PIN } from './samplePin';
 import { SampleCase } from './sampleTypes';
 
 // A case has this title until its last record is saved, so an interrupted load can be redone.
@@ -31,12 +33,13 @@ async function addSampleCase(dependencies: AppDependencies, sample: SampleCase):
 
 async function completeFirstRun(dependencies: AppDependencies): Promise<void> {
   const { database, clock } = dependencies;
-  if ((await getSettings(database)).lockStatus === 'notSetUp') {
-    await updateSettings(database, { disclaimerAcceptedAt: clock.now(), lockStatus: 'skipped' });
+  if ((await getSettings(database)).lockStatus !== 'enabled') {
+    await updateSettings(database, { disclaimerAcceptedAt: clock.now() });
+    await setPin(dependencies, SAMPLE_PIN);
   }
 }
 
-/** Adds the sample cases that are missing. Existing cases and an existing lock stay as they are. */
+/** Adds the sample cases that are missing. Existing cases and an existing PIN stay as they are. */
 export async function loadSample(services: AppServices): Promise<void> {
   const dependencies = await startApp(services);
   try {
