@@ -37,3 +37,24 @@ export const evidenceItemSchema = z.object({
   importedAt: timestampSchema,
 });
 export type EvidenceItem = z.infer<typeof evidenceItemSchema>;
+
+/** The fields that the user can edit. */
+export type EvidenceDetails = Pick<EvidenceItem, 'title' | 'originalDate' | 'sourceNote' | 'tags'>;
+
+export type EvidenceSort = 'addedNewest' | 'addedOldest' | 'originalNewest' | 'originalOldest';
+
+/** An item must match every condition that is set. */
+export interface EvidenceFilter {
+  kind?: EvidenceKind;
+  tag?: string;
+  isNotOnTimeline?: boolean;
+  hasNoDate?: boolean;
+}
+
+export interface EvidenceQuery extends EvidenceFilter {
+  caseId: string;
+  /** Defaults to `addedOldest`, the order of the numbers. */
+  sort?: EvidenceSort;
+}
+
+export type FileIntegrity = 'unchanged' | 'changed' | 'missing';

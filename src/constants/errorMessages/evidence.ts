@@ -1,1 +1,6 @@
-export const EVIDENCE_ERROR_MESSAGES = {} as const;
+export const EVIDENCE_ERROR_MESSAGES = {
+  fileTooLarge: 'File too large (max 500 MB)',
+  fileEmpty: 'This file is empty.',
+  fileUnreadable: 'This file could not be read. If it is stored online, download it first.',
+  textTooLarge: 'Text over 25 MB is kept unchanged, but it cannot be shown or searched here.',
+} as const;

@@ -1,5 +1,10 @@
 import { buildSearchIndexStatements } from './searchIndex';
 
+const INSERT_TAG_ROWS = `INSERT INTO evidence_tags (case_id, tag, number, original_date)
+  SELECT DISTINCT new.case_id, value, new.number, new.original_date FROM json_each(new.tags);`;
+const DELETE_TAG_ROWS = `DELETE FROM evidence_tags WHERE case_id = old.case_id
+  AND tag IN (SELECT value FROM json_each(old.tags)) AND number = old.number;`;
+
 export const EVIDENCE_SCHEMA = [
   `CREATE TABLE evidence (
     row_id INTEGER PRIMARY KEY,
@@ -29,8 +34,24 @@ export const EVIDENCE_SCHEMA = [
     UNIQUE (case_id, number)
   )`,
   'CREATE INDEX evidence_by_date ON evidence (case_id, original_date, number)',
-  'CREATE INDEX evidence_by_hash ON evidence (case_id, sha256)',
+  'CREATE INDEX evidence_by_kind ON evidence (case_id, kind, number)',
+  'CREATE INDEX evidence_by_kind_and_date ON evidence (case_id, kind, original_date, number)',
+  'CREATE INDEX evidence_by_hash ON evidence (case_id, sha256, number)',
   ...buildSearchIndexStatements('evidence', ['title', 'label', 'source_note', 'tags', 'file_name']),
+
+  // An index over the JSON array in evidence.tags. Only its triggers write to it.
+  `CREATE TABLE evidence_tags (
+    case_id TEXT NOT NULL,
+    tag TEXT NOT NULL,
+    number INTEGER NOT NULL,
+    original_date TEXT,
+    PRIMARY KEY (case_id, tag, number)
+  ) WITHOUT ROWID`,
+  'CREATE INDEX evidence_tags_by_date ON evidence_tags (case_id, tag, original_date, number)',
+  `CREATE TRIGGER evidence_tags_insert AFTER INSERT ON evidence BEGIN ${INSERT_TAG_ROWS} END`,
+  `CREATE TRIGGER evidence_tags_delete AFTER DELETE ON evidence BEGIN ${DELETE_TAG_ROWS} END`,
+  `CREATE TRIGGER evidence_tags_update AFTER UPDATE OF tags, original_date ON evidence
+    BEGIN ${DELETE_TAG_ROWS} ${INSERT_TAG_ROWS} END`,
 
   // The decoded body of a text item. Its passages, concatenated in order, are the text.
   `CREATE TABLE evidence_passages (
@@ -41,4 +62,16 @@ export const EVIDENCE_SCHEMA = [
     UNIQUE (evidence_id, passage_index)
   )`,
   ...buildSearchIndexStatements('evidence_passages', ['text']),
+
+  // case_id has no foreign key: the row must outlive a deleted case until its files are removed.
+  `CREATE TABLE pending_imports (
+    id TEXT PRIMARY KEY,
+    case_id TEXT NOT NULL,
+    source TEXT NOT NULL,
+    camera_uri TEXT,
+    file_name TEXT,
+    details TEXT NOT NULL,
+    started_at INTEGER NOT NULL,
+    recovery_count INTEGER NOT NULL
+  )`,
 ];

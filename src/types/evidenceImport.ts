@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { timestampSchema } from './dates';
+import { EvidenceDetails, EvidenceItem } from './evidence';
+
+export interface ImportRequest {
+  caseId: string;
+  /** Replaces the suggested values. */
+  details?: Partial<EvidenceDetails>;
+  /** Adds the file even when the case has one with the same SHA-256. */
+  allowDuplicate?: boolean;
+}
+
+export interface ImportResult {
+  status: 'added' | 'duplicate';
+  /** For `duplicate`, the existing item. Nothing was added. */
+  item: EvidenceItem;
+}
+
+/** What the next launch needs in order to finish an import that a kill interrupted. */
+export const pendingImportSchema = z.object({
+  /** Becomes the id of the evidence item. */
+  id: z.string(),
+  caseId: z.string(),
+  source: z.enum(['file', 'camera', 'pastedText']),
+  /** The camera's temporary file, which is the only copy of the photo. */
+  cameraUri: z.string().nullable(),
+  fileName: z.string().nullable(),
+  startedAt: timestampSchema,
+  recoveryCount: z.number(),
+});
+export type PendingImport = z.infer<typeof pendingImportSchema> & {
+  details: Partial<EvidenceDetails>;
+};

@@ -1,0 +1,6 @@
+/** Keeps the first `maxLength` code points, so that no surrogate pair is cut in half. */
+export function truncateText(text: string, maxLength: number): string {
+  return Array.from(text.slice(0, maxLength * 2))
+    .slice(0, maxLength)
+    .join('');
+}
