@@ -14,3 +14,10 @@ export const logEntrySchema = z.object({
   updatedAt: timestampSchema,
 });
 export type LogEntry = z.infer<typeof logEntrySchema>;
+export type LogEntryFields = Pick<LogEntry, 'date' | 'mood' | 'body'>;
+
+/** What a list row shows of an entry. `preview` is the start of its body. */
+export const logEntrySummarySchema = logEntrySchema
+  .pick({ id: true, date: true, mood: true })
+  .extend({ preview: z.string() });
+export type LogEntrySummary = z.infer<typeof logEntrySummarySchema>;

@@ -20,3 +20,17 @@ export const recordingSchema = z.object({
   notes: z.string().nullable(),
 });
 export type Recording = z.infer<typeof recordingSchema>;
+export type RecordingFields = Pick<Recording, 'title' | 'notes'>;
+
+/** A recording that is not saved yet. `durationMs` is the value at its last checkpoint. */
+export const pendingRecordingSchema = recordingSchema.omit({
+  number: true,
+  title: true,
+  sizeBytes: true,
+  sha256: true,
+  notes: true,
+});
+export type PendingRecording = z.infer<typeof pendingRecordingSchema>;
+
+export type Interruption = 'background' | 'aborted' | 'microphoneLost' | 'lowStorage';
+export type StopReason = 'user' | 'maxDuration' | Interruption;

@@ -21,4 +21,14 @@ export const RECORDING_SCHEMA = [
   )`,
   'CREATE INDEX recordings_by_date ON recordings (case_id, recorded_date, number)',
   ...buildSearchIndexStatements('recordings', ['title', 'label', 'notes']),
+  `CREATE TABLE pending_recordings (
+    id TEXT PRIMARY KEY,
+    case_id TEXT NOT NULL REFERENCES cases (id) ON DELETE CASCADE,
+    file_uri TEXT NOT NULL,
+    mime_type TEXT NOT NULL,
+    duration_ms INTEGER NOT NULL,
+    recorded_at INTEGER NOT NULL,
+    recorded_date TEXT NOT NULL,
+    is_interrupted INTEGER NOT NULL
+  )`,
 ];
