@@ -1,0 +1,4 @@
+export const MAX_CHAT_MESSAGE_COUNT = 500_000;
+export const MAX_CHAT_TEXT_BYTES = 100_000_000;
+export const MAX_CHAT_ENTRY_COUNT = 20_000;
+export const MAX_CHAT_UNPACKED_BYTES = 2_000_000_000;
