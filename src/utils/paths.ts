@@ -5,6 +5,9 @@ import { FileStore } from '../types/services/storage';
  * updates the app. Each record has a directory of its own, so one deletion removes all its files.
  */
 
+/** Holds databases that failed to open, with their files, after a backup replaced them. */
+export const SET_ASIDE_DIRECTORY_URI = 'set-aside';
+
 export function getCaseDirectoryUri(caseId: string): string {
   return `cases/${caseId}`;
 }

@@ -56,6 +56,7 @@ export interface FileStore {
 
 export const SECRET_NAMES = [
   'databaseKey',
+  'replacementDatabaseKey',
   'pinVerifierA',
   'pinVerifierB',
   'pinAttemptsA',
