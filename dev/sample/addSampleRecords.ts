@@ -1,25 +1,82 @@
 import { AppDependencies } from '../../src/types/dependencies';
+import { EvidenceItem } from '../../src/types/evidence';
+import { Recording } from '../../src/types/recording';
+import { importEvidence } from '../../src/usecases/evidence/importEvidence';
+import { importPastedText } from '../../src/usecases/evidence/importPastedText';
+import { saveLogEntry } from '../../src/usecases/log/saveLogEntry';
+import { createPendingRecording } from '../../src/usecases/recordings/createPendingRecording';
+import { editRecording } from '../../src/usecases/recordings/editRecording';
+import { finishRecording } from '../../src/usecases/recordings/finishRecording';
 import { saveEvent } from '../../src/usecases/timeline/saveEvent';
+import { resolveDataPath } from '../../src/utils/paths';
+import { registerPickedFile } from '../browser/fileInputPickers';
+import { writeFile } from '../browser/opfs';
 import { backdateClock } from './backdateClock';
-import { SampleCase } from './sampleTypes';
+import { buildEventFields, SavedRecords } from './buildEventFields';
+import { createAudio } from './files/audio';
+import { SampleCase, SampleEvidence, SampleRecording } from './sampleTypes';
+
+const WAV_FORMAT = { extension: 'wav', mimeType: 'audio/wav' };
+
+async function addEvidence(
+  dependencies: AppDependencies,
+  caseId: string,
+  { source, ...details }: SampleEvidence,
+): Promise<EvidenceItem> {
+  if ('pastedText' in source) {
+    return (await importPastedText(dependencies, { caseId, details, text: source.pastedText }))
+      .item;
+  }
+  const file = registerPickedFile(new File([await source.createFile()], source.fileName));
+  const { item } = await importEvidence(dependencies, { caseId, details, file });
+  await dependencies.pickers.releasePickedFile(file);
+  return item;
+}
+
+async function addRecording(
+  dependencies: AppDependencies,
+  caseId: string,
+  { title, notes, durationSeconds }: SampleRecording,
+): Promise<Pick<Recording, 'id' | 'recordedDate'>> {
+  const audioRecorder = { ...dependencies.audioRecorder, format: WAV_FORMAT };
+  const recording = await createPendingRecording({ ...dependencies, audioRecorder }, caseId);
+  await writeFile(
+    resolveDataPath(dependencies.fileStore, recording.fileUri),
+    createAudio(durationSeconds),
+  );
+  await finishRecording(dependencies, {
+    ...recording,
+    durationMs: durationSeconds * 1000,
+    isInterrupted: false,
+  });
+  await editRecording(dependencies, {
+    caseId,
+    recordingId: recording.id,
+    fields: { title, notes },
+  });
+  return recording;
+}
 
 export async function addSampleRecords(
   dependencies: AppDependencies,
   caseId: string,
   sample: SampleCase,
 ): Promise<void> {
+  const records: SavedRecords = { evidence: [], recordings: [], logEntries: [] };
+  for (const item of sample.evidence) {
+    const backdated = backdateClock(dependencies, item.originalDate);
+    records.evidence.push(await addEvidence(backdated, caseId, item));
+  }
+  for (const recording of sample.recordings) {
+    const backdated = backdateClock(dependencies, recording.date, recording.time);
+    records.recordings.push(await addRecording(backdated, caseId, recording));
+  }
+  for (const fields of sample.logEntries) {
+    const backdated = backdateClock(dependencies, fields.date);
+    records.logEntries.push(await saveLogEntry(backdated, { caseId, fields }));
+  }
   for (const event of sample.events) {
-    const {
-      title,
-      date,
-      category,
-      datePrecision = 'day',
-      time = null,
-      description = null,
-      isKey = false,
-    } = event;
-    const links = { evidenceIds: [], recordingIds: [], logIds: [], messageLinks: [] };
-    const fields = { title, date, category, datePrecision, time, description, isKey, ...links };
-    await saveEvent(backdateClock(dependencies, date), { caseId, fields });
+    const backdated = backdateClock(dependencies, event.date);
+    await saveEvent(backdated, { caseId, fields: buildEventFields(event, records) });
   }
 }

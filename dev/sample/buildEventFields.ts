@@ -1,0 +1,39 @@
+import { EventFields, EventLinks } from '../../src/types/event';
+import { EvidenceItem } from '../../src/types/evidence';
+import { LogEntry } from '../../src/types/logEntry';
+import { Recording } from '../../src/types/recording';
+import { SampleEvent } from './sampleTypes';
+
+export interface SavedRecords {
+  evidence: EvidenceItem[];
+  recordings: Pick<Recording, 'id' | 'recordedDate'>[];
+  logEntries: LogEntry[];
+}
+
+function getIds(records: { id: string }[]): string[] {
+  return records.map(record => record.id);
+}
+
+function buildLinks({ date, evidenceTitle }: SampleEvent, records: SavedRecords): EventLinks {
+  return {
+    evidenceIds: getIds(
+      records.evidence.filter(item => item.originalDate === date || item.title === evidenceTitle),
+    ),
+    recordingIds: getIds(records.recordings.filter(recording => recording.recordedDate === date)),
+    logIds: getIds(records.logEntries.filter(entry => entry.date === date)),
+    messageLinks: [],
+  };
+}
+
+export function buildEventFields(event: SampleEvent, records: SavedRecords): EventFields {
+  return {
+    title: event.title,
+    date: event.date,
+    datePrecision: event.datePrecision ?? 'day',
+    time: event.time ?? null,
+    category: event.category,
+    description: event.description ?? null,
+    isKey: event.isKey ?? false,
+    ...buildLinks(event, records),
+  };
+}
