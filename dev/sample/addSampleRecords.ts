@@ -1,5 +1,7 @@
+import { saveChatDetails } from '../../src/repositories/chatRepository';
 import { AppDependencies } from '../../src/types/dependencies';
 import { EvidenceItem } from '../../src/types/evidence';
+import { ImportRequest } from '../../src/types/evidenceImport';
 import { Recording } from '../../src/types/recording';
 import { importEvidence } from '../../src/usecases/evidence/importEvidence';
 import { importPastedText } from '../../src/usecases/evidence/importPastedText';
@@ -13,23 +15,32 @@ import { registerPickedFile } from '../browser/fileInputPickers';
 import { writeFile } from '../browser/opfs';
 import { backdateClock } from './backdateClock';
 import { buildEventFields, SavedRecords } from './buildEventFields';
+import { OWN_SENDER } from './content/chatMessages';
 import { createAudio } from './files/audio';
 import { SampleCase, SampleEvidence, SampleRecording } from './sampleTypes';
 
 const WAV_FORMAT = { extension: 'wav', mimeType: 'audio/wav' };
 
+async function createContent({ source }: SampleEvidence): Promise<File | string> {
+  return 'pastedText' in source
+    ? source.pastedText
+    : new File([await source.createFile()], source.fileName);
+}
+
 async function addEvidence(
   dependencies: AppDependencies,
-  caseId: string,
-  { source, ...details }: SampleEvidence,
+  request: ImportRequest,
+  content: File | string,
 ): Promise<EvidenceItem> {
-  if ('pastedText' in source) {
-    return (await importPastedText(dependencies, { caseId, details, text: source.pastedText }))
-      .item;
+  if (typeof content === 'string') {
+    return (await importPastedText(dependencies, { ...request, text: content })).item;
   }
-  const file = registerPickedFile(new File([await source.createFile()], source.fileName));
-  const { item } = await importEvidence(dependencies, { caseId, details, file });
+  const file = registerPickedFile(content);
+  const { item } = await importEvidence(dependencies, { ...request, file });
   await dependencies.pickers.releasePickedFile(file);
+  if (item.chatStatus === 'parsed') {
+    await saveChatDetails(dependencies.database, item.id, { ownSender: OWN_SENDER });
+  }
   return item;
 }
 
@@ -63,10 +74,8 @@ export async function addSampleRecords(
   sample: SampleCase,
 ): Promise<void> {
   const records: SavedRecords = { evidence: [], recordings: [], logEntries: [] };
-  for (const item of sample.evidence) {
-    const backdated = backdateClock(dependencies, item.originalDate);
-    records.evidence.push(await addEvidence(backdated, caseId, item));
-  }
+  // Generation starts first, so that the video is recorded while other records are saved.
+  const contents = sample.evidence.map(createContent);
   for (const recording of sample.recordings) {
     const backdated = backdateClock(dependencies, recording.date, recording.time);
     records.recordings.push(await addRecording(backdated, caseId, recording));
@@ -74,6 +83,11 @@ export async function addSampleRecords(
   for (const fields of sample.logEntries) {
     const backdated = backdateClock(dependencies, fields.date);
     records.logEntries.push(await saveLogEntry(backdated, { caseId, fields }));
+  }
+  for (const [index, { title, originalDate, sourceNote, tags }] of sample.evidence.entries()) {
+    const backdated = backdateClock(dependencies, originalDate);
+    const request = { caseId, details: { title, originalDate, sourceNote, tags } };
+    records.evidence.push(await addEvidence(backdated, request, await contents[index]));
   }
   for (const event of sample.events) {
     const backdated = backdateClock(dependencies, event.date);
