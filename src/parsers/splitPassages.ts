@@ -1,4 +1,4 @@
-export const MAX_PASSAGE_LENGTH = 2000;
+export const MAX_PASSAGE_LENGTH = 1000;
 
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 

@@ -58,3 +58,8 @@ export interface EvidenceQuery extends EvidenceFilter {
 }
 
 export type FileIntegrity = 'unchanged' | 'changed' | 'missing';
+
+export interface EvidenceSelection {
+  caseId: string;
+  evidenceIds: string[];
+}

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { ErrorCode } from '../constants/errorMessages';
 import { timestampSchema } from './dates';
 import { EvidenceDetails, EvidenceItem } from './evidence';
+import { PickedFile } from './services/media';
 
 export interface ImportRequest {
   caseId: string;
@@ -14,6 +16,8 @@ export interface ImportResult {
   status: 'added' | 'duplicate';
   /** For `duplicate`, the existing item. Nothing was added. */
   item: EvidenceItem;
+  /** Why a file that was added cannot be shown in full. */
+  warningCode: ErrorCode | null;
 }
 
 /** What the next launch needs in order to finish an import that a kill interrupted. */
@@ -31,3 +35,22 @@ export const pendingImportSchema = z.object({
 export type PendingImport = z.infer<typeof pendingImportSchema> & {
   details: Partial<EvidenceDetails>;
 };
+
+export interface DuplicateFile {
+  file: PickedFile;
+  existingId: string;
+}
+
+export interface FileProblem {
+  file: PickedFile;
+  errorCode: ErrorCode;
+}
+
+export interface BatchOutcome {
+  addedIds: string[];
+  duplicates: DuplicateFile[];
+  /** Files that were not added. Those that Stop left out have the code `aborted`. */
+  failures: FileProblem[];
+  /** Files that were added but cannot be shown in full. */
+  warnings: FileProblem[];
+}

@@ -1,9 +1,9 @@
 import { EVIDENCE_KIND_DISPLAY } from '../../constants/evidenceKinds';
-import { getFileTypeByName } from '../../parsers/fileType';
 import { allocateNumber } from '../../repositories/caseRepository';
 import { insertPassages } from '../../repositories/evidencePassageRepository';
 import { findEvidenceByHash, insertEvidence } from '../../repositories/evidenceRepository';
 import { removePendingImport } from '../../repositories/pendingImportRepository';
+import { SqlExecutor } from '../../types/database';
 import { AppDependencies } from '../../types/dependencies';
 import { EvidenceItem, EvidenceKind } from '../../types/evidence';
 import { ImportResult, PendingImport } from '../../types/evidenceImport';
@@ -13,31 +13,21 @@ import { resolveDataPath } from '../../utils/paths';
 import { MAX_TITLE_LENGTH } from '../../utils/textSchemas';
 import { truncateText } from '../../utils/truncateText';
 import { commitCaseChange } from '../cases/commitCaseChange';
-import { createDerivedData, NO_DERIVED_DATA } from './createDerivedData';
 import { discardImport } from './discardImport';
+import { inspectOriginal } from './inspectOriginal';
 import { resolveTags } from './resolveTags';
-import { buildDateFields, suggestOriginalDate } from './suggestOriginalDate';
+import { suggestOriginalDate } from './suggestOriginalDate';
 
 const MAX_FIRST_LINE_TITLE_LENGTH = 60;
-
-type OriginalFields = Pick<
-  EvidenceItem,
-  'kind' | 'mimeType' | 'fileUri' | 'sizeBytes' | 'chatStatus'
->;
 
 interface CommitOptions {
   allowDuplicate?: boolean;
   signal?: AbortSignal;
 }
 
-async function inspectOriginal(
-  dependencies: AppDependencies,
-  fileUri: string,
-): Promise<OriginalFields> {
-  const path = resolveDataPath(dependencies.fileStore, fileUri);
-  const { kind, mimeType } = getFileTypeByName(fileUri);
-  const sizeBytes = await dependencies.fileStore.getFileSize(path);
-  return { kind, mimeType, fileUri, sizeBytes, chatStatus: null };
+interface CopiedImport {
+  pending: PendingImport;
+  fileUri: string;
 }
 
 function suggestTitle(
@@ -52,50 +42,70 @@ function suggestTitle(
   return title.trim() || EVIDENCE_KIND_DISPLAY[kind].label;
 }
 
-/** Turns the whole copy at `fileUri` into an evidence item, or discards it as a duplicate. */
-export async function commitImport(
+async function insertUnlessDuplicate(
   dependencies: AppDependencies,
-  { pending, fileUri }: { pending: PendingImport; fileUri: string },
-  { allowDuplicate, signal }: CommitOptions = {},
+  { pending, fileUri }: CopiedImport,
+  { allowDuplicate, signal }: CommitOptions,
 ): Promise<ImportResult> {
   const { database, fileStore } = dependencies;
   const { id, caseId, fileName, details } = pending;
-
   const sha256 = await fileStore.hashFile(resolveDataPath(fileStore, fileUri));
-  const existingItem = await findEvidenceByHash(database, caseId, sha256);
-  if (existingItem && !allowDuplicate) {
-    await discardImport(dependencies, pending);
-    return { status: 'duplicate', item: existingItem };
+
+  async function findDuplicate(executor: SqlExecutor): Promise<ImportResult | undefined> {
+    const item = allowDuplicate ? undefined : await findEvidenceByHash(executor, caseId, sha256);
+    return item && { status: 'duplicate', item, warningCode: null };
   }
 
-  const original = await inspectOriginal(dependencies, fileUri);
-  // A file that crashed the decoder in an earlier recovery would crash it at every launch.
-  const { fields, passages } =
-    pending.recoveryCount > 0 ? NO_DERIVED_DATA : await createDerivedData(dependencies, original);
-  const dateFields =
-    details.originalDate === undefined
-      ? await suggestOriginalDate(fileStore, pending, original)
-      : buildDateFields(details.originalDate, 'user');
+  const duplicate = await findDuplicate(database);
+  if (duplicate) {
+    return duplicate;
+  }
+  const { original, derivedData, warningCode } = await inspectOriginal(
+    dependencies,
+    pending,
+    fileUri,
+  );
+  const dateFields = await suggestOriginalDate(fileStore, pending, original);
   throwIfAborted(signal);
 
-  return commitCaseChange(dependencies, caseId, async transaction => {
+  async function insertItem(transaction: SqlExecutor): Promise<ImportResult> {
     const item: EvidenceItem = {
       ...original,
-      ...fields,
+      ...derivedData.fields,
       ...dateFields,
       id,
       caseId,
       fileName,
       sha256,
       number: await allocateNumber(transaction, caseId, 'evidence'),
-      title: details.title ?? suggestTitle(fileName, fields.textPreview, original.kind),
+      title: details.title ?? suggestTitle(fileName, derivedData.fields.textPreview, original.kind),
       sourceNote: details.sourceNote ?? null,
       tags: await resolveTags(transaction, caseId, details.tags),
       importedAt: pending.startedAt,
     };
     await insertEvidence(transaction, item);
-    await insertPassages(transaction, id, passages);
+    await insertPassages(transaction, id, derivedData.passages);
     await removePendingImport(transaction, id);
-    return { status: 'added', item };
-  });
+    return { status: 'added', item, warningCode };
+  }
+
+  // Another batch can have added the same file since the first check.
+  return commitCaseChange(
+    dependencies,
+    caseId,
+    async transaction => (await findDuplicate(transaction)) ?? insertItem(transaction),
+  );
+}
+
+/** Turns a whole copy into an evidence item, or discards it as a duplicate. */
+export async function commitImport(
+  dependencies: AppDependencies,
+  copiedImport: CopiedImport,
+  options: CommitOptions = {},
+): Promise<ImportResult> {
+  const result = await insertUnlessDuplicate(dependencies, copiedImport, options);
+  if (result.status === 'duplicate') {
+    await discardImport(dependencies, copiedImport.pending);
+  }
+  return result;
 }

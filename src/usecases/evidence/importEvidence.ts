@@ -1,7 +1,8 @@
 import { AppDependencies } from '../../types/dependencies';
 import { ImportRequest, ImportResult } from '../../types/evidenceImport';
+import { JobOptions } from '../../types/jobs';
 import { PickedFile } from '../../types/services/media';
-import { ImportOptions, runImport } from './runImport';
+import { runImport } from './runImport';
 
 export interface FileImportRequest extends ImportRequest {
   file: PickedFile;
@@ -12,7 +13,7 @@ export interface FileImportRequest extends ImportRequest {
 export function importEvidence(
   dependencies: AppDependencies,
   { file, isCameraPhoto, ...request }: FileImportRequest,
-  options?: ImportOptions,
+  options?: JobOptions,
 ): Promise<ImportResult> {
   return runImport(
     dependencies,

@@ -1,10 +1,15 @@
 import { v4 as createUuid } from 'uuid';
+import { getCase } from '../../repositories/caseRepository';
+import { getEvidence } from '../../repositories/evidenceRepository';
 import { insertPendingImport } from '../../repositories/pendingImportRepository';
 import { AppDependencies } from '../../types/dependencies';
+import { EvidenceItem } from '../../types/evidence';
 import { ImportRequest, ImportResult, PendingImport } from '../../types/evidenceImport';
+import { JobOptions } from '../../types/jobs';
 import { throwIfAborted } from '../../utils/async';
 import { getErrorCode } from '../../utils/errors';
 import { logError } from '../../utils/logger';
+import { indexChatExport } from '../chat/indexChatExport';
 import { assertFreeSpace } from '../files/assertFreeSpace';
 import { commitImport } from './commitImport';
 import { assertImportableSize, copyOriginal, FileWriter } from './copyOriginal';
@@ -17,23 +22,14 @@ interface ImportInput extends ImportRequest, Pick<PendingImport, 'source' | 'fil
   writeFile: FileWriter;
 }
 
-export interface ImportOptions {
-  signal?: AbortSignal;
-}
-
-/** The steps that every source shares. A failure leaves neither a row nor a file. */
-export async function runImport(
+/** A failure leaves neither a row nor a file. */
+async function storeFile(
   dependencies: AppDependencies,
   input: ImportInput,
-  { signal }: ImportOptions = {},
+  signal: AbortSignal | undefined,
 ): Promise<ImportResult> {
   const { clock, database, fileStore } = dependencies;
   const { caseId, source, fileName, sizeBytes, allowDuplicate } = input;
-  if (sizeBytes !== null) {
-    assertImportableSize(sizeBytes);
-  }
-  await assertFreeSpace(fileStore, sizeBytes ?? 0);
-
   const pending: PendingImport = {
     id: createUuid(),
     caseId,
@@ -60,4 +56,38 @@ export async function runImport(
     }
     throw error;
   }
+}
+
+/** A failure does not fail the import: the chat stays `pending` and resumes when it is opened. */
+async function indexChat(
+  dependencies: AppDependencies,
+  item: EvidenceItem,
+  options: JobOptions,
+): Promise<EvidenceItem> {
+  try {
+    await indexChatExport(dependencies, { evidenceId: item.id }, options);
+    return await getEvidence(dependencies.database, item.id);
+  } catch (error) {
+    logError('indexChatExport', error);
+    return item;
+  }
+}
+
+/** The steps that every source shares. Only a chat export reports progress. */
+export async function runImport(
+  dependencies: AppDependencies,
+  input: ImportInput,
+  options: JobOptions = {},
+): Promise<ImportResult> {
+  // Rejects with notFound, so that a batch copies nothing more once its case is deleted.
+  await getCase(dependencies.database, input.caseId);
+  if (input.sizeBytes !== null) {
+    assertImportableSize(input.sizeBytes);
+  }
+  await assertFreeSpace(dependencies.fileStore, input.sizeBytes ?? 0);
+
+  const result = await storeFile(dependencies, input, options.signal);
+  return result.status === 'added' && result.item.chatStatus === 'pending'
+    ? { ...result, item: await indexChat(dependencies, result.item, options) }
+    : result;
 }

@@ -45,9 +45,12 @@ async function readExifDate(
 /** The day of the import is suggested only for a photo that was just taken. */
 export async function suggestOriginalDate(
   fileStore: FileStore,
-  { source, startedAt, fileName }: PendingImport,
+  { source, startedAt, fileName, details }: PendingImport,
   original: StoredOriginal,
 ): Promise<DateFields> {
+  if (details.originalDate !== undefined) {
+    return buildDateFields(details.originalDate, 'user');
+  }
   if (source === 'camera') {
     return buildDateFields(toLocalDate(startedAt), 'camera');
   }

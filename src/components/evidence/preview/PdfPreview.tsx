@@ -1,0 +1,73 @@
+import { ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../../context/ServicesContext';
+import { spacing } from '../../../theme/metrics';
+import { formatInteger } from '../../../utils/format';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { usePrompt } from '../../ui/OverlayProvider';
+import { PdfPasswordDialog } from './PdfPasswordDialog';
+import { PreviewNotice } from './PreviewNotice';
+import { UnsupportedFileNotice } from './UnsupportedFileNotice';
+
+/** Fills its parent. `path` is absolute. */
+export function PdfPreview({ path }: { path: string }): ReactNode {
+  return <PdfDocument key={path} path={path} />;
+}
+
+function PdfDocument({ path }: { path: string }): ReactNode {
+  const { fileStore, views } = useServices();
+  const showPrompt = usePrompt();
+  const [password, setPassword] = useState<string>();
+  const [failure, setFailure] = useState<'passwordRequired' | 'unreadable' | null>(null);
+  const [pageCount, setPageCount] = useState(0);
+  const [pageNumber, setPageNumber] = useState(1);
+
+  async function requestPassword(): Promise<void> {
+    const enteredPassword = await showPrompt<string>(close => (
+      <PdfPasswordDialog onClose={close} />
+    ));
+    if (enteredPassword) {
+      setPassword(enteredPassword);
+      setFailure(null);
+    }
+  }
+
+  if (failure === 'passwordRequired') {
+    return (
+      <PreviewNotice
+        icon="file-lock-outline"
+        title={password === undefined ? 'This PDF needs a password' : 'That password did not work'}
+      >
+        <Button label="Enter password" onPress={requestPassword} />
+      </PreviewNotice>
+    );
+  }
+  if (failure === 'unreadable') {
+    return <UnsupportedFileNotice kind="pdf" />;
+  }
+  return (
+    <View style={styles.container}>
+      <views.PdfView
+        url={fileStore.getFileUrl(path)}
+        password={password}
+        onLoad={setPageCount}
+        onPageChange={setPageNumber}
+        onError={setFailure}
+      />
+      {pageCount > 0 && (
+        <View style={styles.pageLabel}>
+          <Badge
+            tone="overlay"
+            label={`Page ${formatInteger(pageNumber)} of ${formatInteger(pageCount)}`}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  pageLabel: { position: 'absolute', top: spacing.md, right: spacing.md, pointerEvents: 'none' },
+});
