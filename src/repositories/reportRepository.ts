@@ -3,7 +3,7 @@ import { insertRow, selectRow, selectRows, updateRow } from '../database/stateme
 import { SqlExecutor } from '../types/database';
 import { Report, reportSchema, ReportSummary } from '../types/report';
 
-const reportRowSchema = reportSchema.extend({
+export const reportRowSchema = reportSchema.extend({
   options: createJsonColumn(reportSchema.shape.options),
   volumes: createJsonColumn(reportSchema.shape.volumes),
   listedEvidence: createJsonColumn(reportSchema.shape.listedEvidence),

@@ -33,6 +33,7 @@ export const EXHIBIT_FAILURES = [
   'damaged',
   'tooLarge',
   'undecodable',
+  'unprintable',
 ] as const;
 export type ExhibitFailure = (typeof EXHIBIT_FAILURES)[number];
 
@@ -68,3 +69,22 @@ export const reportSchema = z.object({
 });
 export type Report = z.infer<typeof reportSchema>;
 export type ReportSummary = Omit<Report, 'listedEvidence' | 'listedRecordings'>;
+
+/** What each section would hold if it were included. */
+export const reportCountsSchema = z.object({
+  timeline: z.number(),
+  evidence: z.number(),
+  recordings: z.number(),
+  log: z.number(),
+  images: z.number(),
+  documents: z.number(),
+});
+export type ReportCounts = z.infer<typeof reportCountsSchema>;
+
+export type ReportStage = 'exhibits' | 'headers' | 'layout' | 'numbering' | 'assembly';
+
+export interface ReportProgress {
+  stage: ReportStage;
+  /** Of the whole generation. It never decreases. */
+  percent: number;
+}

@@ -1,1 +1,3 @@
-export const REPORT_ERROR_MESSAGES = {} as const;
+export const REPORT_ERROR_MESSAGES = {
+  emptyReport: 'Nothing in this range',
+} as const;

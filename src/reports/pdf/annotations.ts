@@ -1,0 +1,133 @@
+import { AnnotationFlags, PDFDict, PDFName, PDFPage, PDFRawStream } from '@cantoo/pdf-lib';
+import { Box } from '../pageLayout';
+import {
+  getDictionary,
+  getEntry,
+  getName,
+  getNumber,
+  listAnnotations,
+  listElements,
+  listNumbers,
+} from './dictionaries';
+import { drawXObject } from './drawing';
+import {
+  getBoundingBox,
+  getStretchMatrix,
+  hasArea,
+  IDENTITY_MATRIX,
+  intersectBoxes,
+  Matrix,
+  multiplyMatrices,
+  toRectangle,
+  transformBox,
+  transformPoints,
+} from './matrix';
+import { ObjectCopier } from './objectCopier';
+
+/** Comments and drawings. Links, form widgets, media and attachments never stay interactive. */
+const MARKUP_SUBTYPES = new Set([
+  ...['Text', 'FreeText', 'Stamp', 'Caret', 'Highlight', 'Underline', 'Squiggly', 'StrikeOut'],
+  ...['Ink', 'Line', 'Square', 'Circle', 'Polygon', 'PolyLine'],
+]);
+const COPIED_KEYS = 'Subtype Contents T M Name C IC CA BS Border LE DA Q'.split(' ');
+const COORDINATE_KEYS = ['QuadPoints', 'Vertices', 'L', 'CL'];
+
+/** Where an imported page was drawn. */
+export interface Placement {
+  page: PDFPage;
+  matrix: Matrix;
+  box: Box;
+}
+
+function getRectangle(annotation: PDFDict): Box {
+  return getBoundingBox(listNumbers(getEntry(annotation, 'Rect')));
+}
+
+function isVisible(annotation: PDFDict, { matrix, box }: Placement): boolean {
+  const flags = getNumber(annotation, 'F') ?? 0;
+  // eslint-disable-next-line no-bitwise
+  const isHidden = (flags & (AnnotationFlags.Hidden | AnnotationFlags.NoView)) !== 0;
+  const overlap = intersectBoxes(transformBox(matrix, getRectangle(annotation)), box);
+  return !isHidden && overlap.width >= 0 && overlap.height >= 0;
+}
+
+function findAppearance(annotation: PDFDict): PDFRawStream | undefined {
+  const normal = getEntry(getDictionary(annotation, 'AP'), 'N');
+  const stream = normal instanceof PDFDict ? getEntry(normal, getName(annotation, 'AS')) : normal;
+  return stream instanceof PDFRawStream ? stream : undefined;
+}
+
+/** Positions the appearance as ISO 32000-1, 12.5.5 specifies. */
+function flattenAppearance(
+  annotation: PDFDict,
+  { dict, contents }: PDFRawStream,
+  { page, matrix, box }: Placement,
+  { target, copyEntries }: ObjectCopier,
+): void {
+  const formMatrix = listNumbers(getEntry(dict, 'Matrix'));
+  const formBox = transformBox(
+    formMatrix.length > 0 ? formMatrix : IDENTITY_MATRIX,
+    getBoundingBox(listNumbers(getEntry(dict, 'BBox'))),
+  );
+  if (!hasArea(formBox)) {
+    return;
+  }
+  const form = target.stream(contents, {
+    Type: 'XObject',
+    Subtype: 'Form',
+    ...copyEntries(dict, ['BBox', 'Matrix', 'Resources', 'Group', 'Filter', 'DecodeParms']),
+    ...copyEntries(annotation, ['OC']),
+  });
+  const stretchMatrix = getStretchMatrix(formBox, getRectangle(annotation));
+  drawXObject(page, target.register(form), multiplyMatrices(stretchMatrix, matrix), box);
+}
+
+function copyMarkup(
+  annotation: PDFDict,
+  { matrix }: Placement,
+  { target, copyEntries }: ObjectCopier,
+): PDFDict {
+  const coordinates = COORDINATE_KEYS.filter(key => getEntry(annotation, key)).map(key => [
+    key,
+    transformPoints(matrix, listNumbers(getEntry(annotation, key))),
+  ]);
+  const inkPaths = listElements(getEntry(annotation, 'InkList')).map(path =>
+    transformPoints(matrix, listNumbers(path)),
+  );
+  const geometry: Record<string, number[]> = Object.fromEntries(coordinates);
+  return target.obj({
+    ...copyEntries(annotation, COPIED_KEYS),
+    ...geometry,
+    Type: 'Annot',
+    F: AnnotationFlags.Print,
+    Rect: toRectangle(transformBox(matrix, getRectangle(annotation))),
+    InkList: inkPaths.length > 0 ? inkPaths : undefined,
+  });
+}
+
+/**
+ * Draws each annotation's appearance into the page. Markup stays an annotation when the viewer has
+ * to draw it, or when it holds a comment that the reader opens.
+ */
+export function copyAnnotations(source: PDFPage, placement: Placement, copier: ObjectCopier): void {
+  const { target } = copier;
+  for (const annotation of listAnnotations(source.node)) {
+    if (!isVisible(annotation, placement)) {
+      continue;
+    }
+    const appearance = findAppearance(annotation);
+    if (appearance) {
+      flattenAppearance(annotation, appearance, placement, copier);
+    }
+    const subtype = getName(annotation, 'Subtype');
+    const hasComment = subtype !== 'FreeText' && getEntry(annotation, 'Contents') !== undefined;
+    if (MARKUP_SUBTYPES.has(subtype) && (!appearance || hasComment)) {
+      const copy = copyMarkup(annotation, placement, copier);
+      if (appearance) {
+        const emptyAppearance = target.register(target.formXObject([], { BBox: [0, 0, 1, 1] }));
+        copy.set(PDFName.of('AP'), target.obj({ N: emptyAppearance }));
+      }
+      placement.page.node.addAnnot(target.register(copy));
+    }
+  }
+}

@@ -1,0 +1,69 @@
+import {
+  PDFBool,
+  PDFDocument,
+  PDFDropdown,
+  PDFField,
+  PDFFont,
+  PDFHexString,
+  PDFName,
+  PDFOptionList,
+  PDFString,
+  PDFTextField,
+} from '@cantoo/pdf-lib';
+import { getDictionary, getEntry } from './dictionaries';
+
+function getValueText({ acroField }: PDFField): string {
+  const value = acroField.V();
+  return value instanceof PDFString || value instanceof PDFHexString ? value.decodeText() : '';
+}
+
+function showsText(field: PDFField): boolean {
+  return (
+    field instanceof PDFTextField || field instanceof PDFDropdown || field instanceof PDFOptionList
+  );
+}
+
+/** Leaves the drawing of the value to the viewer, which has fonts for other scripts. */
+function convertToFreeText(field: PDFField): void {
+  for (const { dict } of field.acroField.getWidgets()) {
+    dict.set(PDFName.of('Subtype'), PDFName.of('FreeText'));
+    dict.set(PDFName.of('Contents'), PDFHexString.fromText(getValueText(field)));
+    dict.set(PDFName.of('DA'), PDFString.of('/Helv 8 Tf 0 g'));
+    dict.delete(PDFName.of('AP'));
+  }
+}
+
+/** Returns false when `font` lacks a character of the value, or pdf-lib cannot draw the field. */
+function drawAppearance(field: PDFField, font: PDFFont): boolean {
+  const codePoints = font.getCharacterSet();
+  const characters = Array.from(getValueText(field).replace(/\s/g, ''));
+  if (!characters.every(character => codePoints.includes(character.charCodeAt(0)))) {
+    return false;
+  }
+  try {
+    field.defaultUpdateAppearances(font);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Draws the filled-in values that the file leaves to the viewer, since the report has no form. */
+export async function generateFormAppearances(document: PDFDocument): Promise<void> {
+  const acroForm = getDictionary(document.catalog, 'AcroForm');
+  if (!acroForm) {
+    return;
+  }
+  const areAppearancesStale = getEntry(acroForm, 'NeedAppearances') === PDFBool.True;
+  const form = document.getForm();
+  for (const field of form.getFields()) {
+    const needsAppearance =
+      (areAppearancesStale && showsText(field)) ||
+      field.acroField.getWidgets().some(({ dict }) => !getDictionary(dict, 'AP'));
+    if (needsAppearance && !drawAppearance(field, form.getDefaultFont()) && getValueText(field)) {
+      convertToFreeText(field);
+    }
+  }
+  // Writes the default font into the document, where the copier looks for it.
+  await document.flush();
+}
