@@ -1,5 +1,5 @@
 import { NavigationState } from '@react-navigation/native';
-import { ReactNode, useRef } from 'react';
+import { ReactNode, useMemo, useRef } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -17,8 +17,10 @@ import { LockGate } from './src/screens/lock/LockGate';
 import { LaunchScreen } from './src/screens/startup/LaunchScreen';
 import { StartupErrorScreen } from './src/screens/startup/StartupErrorScreen';
 import { AppServices } from './src/types/dependencies';
+import { trackSystemUi } from './src/usecases/lock/trackSystemUi';
 
-export function App({ services }: { services: AppServices }): ReactNode {
+export function App({ services: platformServices }: { services: AppServices }): ReactNode {
+  const services = useMemo(() => trackSystemUi(platformServices), [platformServices]);
   const { state, restartApp } = useStartup(services);
   return (
     <GestureHandlerRootView>

@@ -1,9 +1,9 @@
 import { createContext, useContext } from 'react';
-import { AppServices } from '../types/dependencies';
+import { TrackedServices } from '../usecases/lock/trackSystemUi';
 
-export const ServicesContext = createContext<AppServices | null>(null);
+export const ServicesContext = createContext<TrackedServices | null>(null);
 
-export function useServices(): AppServices {
+export function useServices(): TrackedServices {
   const services = useContext(ServicesContext);
   if (services === null) {
     throw new Error('useServices was called outside ServicesContext');

@@ -7,6 +7,7 @@ import { createTaskQueue } from '../utils/async';
  */
 export function createDatabase(connection: DatabaseConnection): Database {
   const enqueueTask = createTaskQueue();
+  let closing: Promise<void> | undefined;
 
   return {
     execute: (sql, parameters) => enqueueTask(() => connection.execute(sql, parameters)),
@@ -25,6 +26,9 @@ export function createDatabase(connection: DatabaseConnection): Database {
         }
       }),
 
-    close: () => enqueueTask(() => connection.close()),
+    close() {
+      closing ??= enqueueTask(() => connection.close());
+      return closing;
+    },
   };
 }

@@ -1,37 +1,44 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { AppStore, createStore } from '../store/createStore';
-import { AppServices } from '../types/dependencies';
+import { AppDependencies, AppServices } from '../types/dependencies';
 import { startApp } from '../usecases/startup/startApp';
+import { createTaskQueue } from '../utils/async';
 import { logError } from '../utils/logger';
 
 export type StartupState =
   { status: 'loading' } | { status: 'failed' } | { status: 'ready'; store: AppStore };
 
-async function launchStore(services: AppServices): Promise<AppStore> {
-  const dependencies = await startApp(services);
-  try {
-    return await createStore(dependencies);
-  } catch (error) {
-    await dependencies.database.close();
-    throw error;
-  }
-}
+// Android can recreate the activity in a living process. A launch waits for the previous shutdown.
+const enqueueTask = createTaskQueue();
 
-/** The caller of `restartApp` must have closed the database, if it was open. */
 export function useStartup(services: AppServices): { state: StartupState; restartApp(): void } {
-  const [state, setState] = useState<StartupState>({ status: 'loading' });
+  const [launchIndex, restartApp] = useReducer((index: number) => index + 1, 0);
+  const [outcome, setOutcome] = useState<{ launchIndex: number; state: StartupState }>();
 
-  const restartApp = useCallback(() => {
-    setState({ status: 'loading' });
-    launchStore(services).then(
-      store => setState({ status: 'ready', store }),
-      error => {
-        logError('startApp', error);
-        setState({ status: 'failed' });
-      },
-    );
-  }, [services]);
+  useEffect(() => {
+    let dependencies: AppDependencies | undefined;
 
-  useEffect(restartApp, [restartApp]);
-  return { state, restartApp };
+    enqueueTask(async () => {
+      dependencies = await startApp(services);
+      setOutcome({
+        launchIndex,
+        state: { status: 'ready', store: await createStore(dependencies) },
+      });
+    }).catch(error => {
+      logError('startApp', error);
+      setOutcome({ launchIndex, state: { status: 'failed' } });
+    });
+
+    return () => {
+      enqueueTask(async () => {
+        await dependencies?.jobRunner.abortJobs();
+        await dependencies?.database.close();
+      }).catch(error => logError('stopApp', error));
+    };
+  }, [launchIndex, services]);
+
+  return {
+    state: outcome?.launchIndex === launchIndex ? outcome.state : { status: 'loading' },
+    restartApp,
+  };
 }

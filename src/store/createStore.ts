@@ -12,6 +12,7 @@ import { backupSlice } from './backupSlice';
 import { chatSlice } from './chatSlice';
 import { importSlice } from './importSlice';
 import { lockSlice } from './lockSlice';
+import { logSlice } from './logSlice';
 import { playbackSlice } from './playbackSlice';
 import { recorderSlice } from './recorderSlice';
 import { reportSlice } from './reportSlice';
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
   chatSlice,
   importSlice,
   lockSlice,
+  logSlice,
   playbackSlice,
   recorderSlice,
   reportSlice,

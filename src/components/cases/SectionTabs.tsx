@@ -1,10 +1,13 @@
 import { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { CASE_SECTIONS, CaseSection } from '../../types/case';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
+
+// Below this window width, the five labels fit only at the caption size.
+const COMPACT_WIDTH = 360;
 
 const LABELS: Record<CaseSection, string> = {
   timeline: 'Timeline',
@@ -21,6 +24,8 @@ interface SectionTabsProps {
 
 export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const tabStyle = [styles.tab, { paddingHorizontal: spacing.xs * fontScale }];
   return (
     <View style={styles.bar}>
       <ScrollView
@@ -37,11 +42,11 @@ export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps): Re
               role="tab"
               aria-selected={isSelected}
               onPress={() => onSelect(section)}
-              style={styles.tab}
+              style={tabStyle}
             >
               <View>
                 <AppText
-                  variant="smallMedium"
+                  variant={width < COMPACT_WIDTH ? 'caption' : 'smallMedium'}
                   color={isSelected ? 'primary' : 'textTertiary'}
                   style={styles.label}
                 >
@@ -60,7 +65,12 @@ export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps): Re
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
   tabs: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: spacing.md },
-  tab: { minWidth: sizes.touchTarget, alignItems: 'center', paddingHorizontal: spacing.xs },
+  tab: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   label: { paddingVertical: spacing.md },
   indicator: { height: 3, borderRadius: radii.bar },
   activeIndicator: { backgroundColor: colors.primary },

@@ -2,7 +2,6 @@ import { ReactNode } from 'react';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { LocalMonth } from '../../types/dates';
 import { MonthCount } from '../../types/paging';
-import { formatInteger, joinDetails } from '../../utils/format';
 import { isYearGroup } from '../../utils/monthListLayout';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
@@ -26,15 +25,14 @@ export function MonthJumpSheet({ months, currentMonth, onClose }: MonthJumpSheet
         <Section key={year} title={year}>
           <ChipGroup>
             {months.map(
-              ({ month, rowCount }, index) =>
+              ({ month }, index) =>
                 month.startsWith(year) && (
                   <Chip
                     key={month}
                     role="radio"
-                    label={joinDetails(
-                      isYearGroup(month) ? 'No month' : formatDate(`${month}-01`, 'shortMonth'),
-                      formatInteger(rowCount),
-                    )}
+                    label={
+                      isYearGroup(month) ? 'No month' : formatDate(`${month}-01`, 'shortMonth')
+                    }
                     isSelected={month === currentMonth}
                     onPress={() => onClose(index)}
                   />

@@ -17,7 +17,7 @@ export interface Pickers {
   pickDocuments(options: { allowMultiple: boolean }): Promise<PickedFile[]>;
   /** Reports files sent by "Open in Daybinder", including those that launched the app. */
   subscribeToIncomingFiles(listener: (files: PickedFile[]) => void): Unsubscribe;
-  /** Can be called once for each file. A failure can leave a partial file. */
+  /** Can be repeated until the file is released. A failure can leave a partial file. */
   copyPickedFile(file: PickedFile, destinationPath: string): Promise<void>;
   /** Deletes the picker's temporary copy, if one remains. Never touches the user's original. */
   releasePickedFile(file: PickedFile): Promise<void>;
