@@ -10,6 +10,7 @@ import { AppDependencies } from '../types/dependencies';
 import { api } from './api';
 import { backupSlice } from './backupSlice';
 import { chatSlice } from './chatSlice';
+import { evidenceSlice } from './evidenceSlice';
 import { importSlice } from './importSlice';
 import { lockSlice } from './lockSlice';
 import { logSlice } from './logSlice';
@@ -24,6 +25,7 @@ const rootReducer = combineSlices(
   api,
   backupSlice,
   chatSlice,
+  evidenceSlice,
   importSlice,
   lockSlice,
   logSlice,
