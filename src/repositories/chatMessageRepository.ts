@@ -1,8 +1,12 @@
+import { z } from 'zod';
 import { booleanColumn } from '../database/columns';
 import { selectNumber, selectRow, selectRows } from '../database/statements';
 import { ChatMessage, chatMessageSchema, ChatSummary, chatSummarySchema } from '../types/chat';
 import { SqlExecutor } from '../types/database';
+import { LocalDate } from '../types/dates';
+import { PageRange } from '../types/paging';
 
+const MAX_LISTED_SENDER_COUNT = 100;
 const messageRowSchema = chatMessageSchema.extend({ startsDay: booleanColumn });
 
 /** Inserts all of `messages` or none. Messages that are already stored are skipped. */
@@ -57,4 +61,63 @@ export function listChatMessagesByIndex(
      ORDER BY message_index`,
     [evidenceId, JSON.stringify(messageIndices)],
   );
+}
+
+/** `range` counts message indices, and may reach past either end of the chat. */
+export function listChatMessages(
+  executor: SqlExecutor,
+  evidenceId: string,
+  { offset, limit }: PageRange,
+): Promise<ChatMessage[]> {
+  return selectRows(
+    executor,
+    messageRowSchema,
+    `SELECT * FROM chat_messages
+     WHERE evidence_id = ? AND message_index >= ? AND message_index < ? ORDER BY message_index`,
+    [evidenceId, offset, offset + limit],
+  );
+}
+
+/** Returns the index of the first message on or after `date`, or else that of the last day's. */
+export function findMessageIndexByDate(
+  executor: SqlExecutor,
+  evidenceId: string,
+  date: LocalDate,
+): Promise<number> {
+  const days = 'chat_messages WHERE evidence_id = ? AND starts_day = 1';
+  return selectNumber(
+    executor,
+    `SELECT coalesce(
+       (SELECT message_index FROM ${days} AND sent_at >= ? ORDER BY sent_at LIMIT 1),
+       (SELECT message_index FROM ${days} ORDER BY sent_at DESC LIMIT 1))`,
+    [evidenceId, date, evidenceId],
+  );
+}
+
+/** The sender with the most messages comes first. */
+export function listChatSenders(executor: SqlExecutor, evidenceId: string): Promise<string[]> {
+  return selectRows(
+    executor,
+    z.object({ sender: z.string() }).transform(row => row.sender),
+    `SELECT sender FROM chat_messages WHERE evidence_id = ? AND sender IS NOT NULL
+     GROUP BY sender ORDER BY count(*) DESC, sender LIMIT ?`,
+    [evidenceId, MAX_LISTED_SENDER_COUNT],
+  );
+}
+
+/** Returns the indices of the messages that any event cites. */
+export function listTimelineMessageIndices(
+  executor: SqlExecutor,
+  evidenceId: string,
+): Promise<number[]> {
+  return selectRows(
+    executor,
+    z.object({ messageIndex: z.number() }).transform(row => row.messageIndex),
+    'SELECT DISTINCT message_index FROM event_messages WHERE evidence_id = ?',
+    [evidenceId],
+  );
+}
+
+export async function deleteChatMessages(executor: SqlExecutor, evidenceId: string): Promise<void> {
+  await executor.execute('DELETE FROM chat_messages WHERE evidence_id = ?', [evidenceId]);
 }

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { createJsonColumn, toColumnName, toColumnValue } from '../database/columns';
-import { selectRow, updateRow } from '../database/statements';
+import { selectRow } from '../database/statements';
 import { ambiguousDateSchema, chatChoicesSchema, ChatDetails } from '../types/chat';
 import { SqlExecutor } from '../types/database';
-import { EvidenceItem } from '../types/evidence';
 
 const detailsRowSchema = chatChoicesSchema.extend({
   ambiguousDate: createJsonColumn(ambiguousDateSchema).nullable(),
@@ -34,12 +33,4 @@ export async function saveChatDetails(
      ON CONFLICT DO UPDATE SET ${columnNames.map(name => `${name} = excluded.${name}`).join(', ')}`,
     [evidenceId, ...Object.values(changes).map(toColumnValue)],
   );
-}
-
-export function updateChatEvidence(
-  executor: SqlExecutor,
-  evidenceId: string,
-  changes: Partial<Pick<EvidenceItem, 'chatStatus' | 'hasUnsupportedEncoding'>>,
-): Promise<void> {
-  return updateRow(executor, 'evidence', evidenceId, changes);
 }

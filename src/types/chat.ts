@@ -46,6 +46,12 @@ export interface ChatDetails extends ChatChoices {
   preamble: string;
 }
 
+export interface ChatSearchRequest {
+  evidenceId: string;
+  text: string;
+  limit: number;
+}
+
 export const chatSummarySchema = z.object({
   /** Includes system notices. */
   messageCount: z.number(),

@@ -1,17 +1,18 @@
 import { createHeaderScanner, haveSameFormat, Header } from './headers';
 import { createBodyParser, MessageBody } from './messageBody';
-import { hasEncryptionPhrase, hasNoticePhrase } from './notices';
+import { hasNoticePhrase, isOpeningNotice } from './notices';
 
 /** The number of characters that decide the format. One message can have 65,536. */
 export const SAMPLE_LENGTH = 100_000;
 const MAX_SAMPLE_HEADER_COUNT = 200;
 const MAX_PREAMBLE_LINE_COUNT = 10;
 
-/** What logs and diaries write between a timestamp and a colon. */
+/** What logs, diaries and schedules write between a timestamp and a colon. */
 const NON_PERSON_PATTERNS = [
   /\b(TRACE|DEBUG|INFO|NOTICE|WARN|WARNING|ERROR|FATAL|CRITICAL)\b|^\[|\[\d+\]$/,
   /^(debug|info|warn|warning|error|status|event|entry|notes?|reminder|todo|update)$/i,
   /\S (said|says|wrote|told|asked|called|texted|was|arrived)\b/,
+  /^\d{1,2}[:.]\d{2}\b/,
 ];
 const PROGRAM_NAME_PATTERN = /^[a-z][\w./-]*$/;
 const LONE_CARRIAGE_RETURN_PATTERN = /\r[^\r\n]/;
@@ -59,7 +60,7 @@ function isChatLine({ header, sender, label, text }: SampleLine): boolean {
 }
 
 function isConversation(lines: SampleLine[]): boolean {
-  const hasOpeningNotice = lines[0].sender === null && hasEncryptionPhrase(lines[0].text);
+  const hasOpeningNotice = lines[0].sender === null && isOpeningNotice(lines[0].text);
   return hasOpeningNotice || lines.filter(isChatLine).length * 2 >= lines.length;
 }
 

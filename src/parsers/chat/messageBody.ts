@@ -10,9 +10,11 @@ export interface MessageBody {
   text: string;
 }
 
-const MAX_SENDER_LENGTH = 100;
+// The first colon before a space, because a name can contain one too: `Sam :)`.
+const SENDER_PATTERN = /^[^\n]{1,100}?(?=:(?:\s|$))/;
 const QUOTATION_MARK_PATTERN = /["“”„«»「」]/g;
-// Quotation marks that are opened before a colon, as in `Sam created group "Re: house"`.
+
+/** True for the text before the colon of `Sam created group "Re: house"`. */
 function hasOpenQuotation(name: string): boolean {
   return (name.match(QUOTATION_MARK_PATTERN)?.length ?? 0) % 2 === 1;
 }
@@ -24,9 +26,12 @@ function parseSender(rawName: string): string | null {
 
 /** Converts line breaks to LF and removes the blank lines at the end. */
 function normalizeLines(rawBody: string): string {
-  const lineBreakIndex = rawBody.indexOf('\n', rawBody.trimEnd().length);
-  const body = lineBreakIndex === -1 ? rawBody : rawBody.slice(0, lineBreakIndex);
-  return body.includes('\r') ? body.replaceAll('\r', '') : body;
+  let end = rawBody.trimEnd().length;
+  while (end < rawBody.length && rawBody[end] !== '\n' && rawBody[end] !== '\r') {
+    end += 1;
+  }
+  const body = rawBody.slice(0, end);
+  return body.includes('\r') ? body.replace(/\r\n?/g, '\n') : body;
 }
 
 /** A name in `knownSenders` is recognized even when no space follows its colon. */
@@ -34,16 +39,12 @@ export function createBodyParser(knownSenders: Set<string>): (rawBody: string) =
   const getSender = memoizeParser(parseSender);
 
   function findSenderEnd(body: string): number {
-    let index = body.indexOf(':');
-    while (index !== -1 && index <= MAX_SENDER_LENGTH && body.lastIndexOf('\n', index) === -1) {
-      const nextCharacter = body[index + 1] ?? '\n';
-      const endsWord = nextCharacter === ' ' || nextCharacter.trim() === '';
-      if (endsWord || knownSenders.has(normalizeSpacing(body.slice(0, index)))) {
-        return index;
-      }
-      index = body.indexOf(':', index + 1);
+    const match = SENDER_PATTERN.exec(body);
+    if (match !== null) {
+      return match[0].length;
     }
-    return -1;
+    const colonIndex = body.indexOf(':');
+    return colonIndex > 0 && knownSenders.has(body.slice(0, colonIndex)) ? colonIndex : -1;
   }
 
   return rawBody => {

@@ -2,26 +2,28 @@ function buildPhrasePattern(phrases: string[]): RegExp {
   return new RegExp(phrases.join('|'), 'i');
 }
 
-/** The words "end-to-end" of the notice that opens most exports. */
+/** Words of the notices that open an export: that it is encrypted, or that a group was created. */
 // prettier-ignore
-const ENCRYPTION_PHRASES = [
+const OPENING_PHRASES = [
   'end-to-end', 'Ende-zu-Ende', 'de extremo a extremo', 'de bout en bout', 'ponta a ponta',
   'ponto a ponto', 'uçtan uca', 'päästä päähän', 'сквозным шифрованием', 'наскрізним шифруванням',
   'מקצה לקצה', 'مشفرة تمامًا', '端到端', '端對端', 'エンドツーエンド', '종단간',
+  'created (the |this )?group', 'creó el grupo', 'créé le groupe', 'criou o grupo',
+  'creato il gruppo',
 ];
 
 /** Phrases that no contact's name contains. */
 // prettier-ignore
 const NOTICE_PHRASES = [
-  ...ENCRYPTION_PHRASES,
-  'created (the |this )?group', 'changed (the|this|their|your) ', 'security code', 'added you',
+  ...OPENING_PHRASES,
+  'changed (the|this|their|your) ', 'security code', 'added you',
   'you were added', 'disappearing messages', 'message timer', 'pinned a message', 'invite link',
-  'blocked this ', 'business account', 'tap to ',
+  'blocked this ', 'business account', 'tap to (learn|change|unblock|message)',
   'den Betreff', 'den Gruppennamen', 'die Gruppenbeschreibung', 'Sicherheitsnummer',
-  'creó el grupo', 'cambió (el|la) ', 'cambiaste (el|la) ', 'código de seguridad',
-  'créé le groupe', '(modifié|changé|remplacé) (le|la) ', 'code de sécurité',
-  'criou o grupo', '(mudou|alterou) (o|a) ', 'código de segurança',
-  'creato il gruppo', '(cambiato|modificato) (l|il )', 'codice di sicurezza',
+  'cambió (el|la) ', 'cambiaste (el|la) ', 'código de seguridad',
+  '(modifié|changé|remplacé) (le|la) ', 'code de sécurité',
+  '(mudou|alterou) (o|a) ', 'código de segurança',
+  '(cambiato|modificato) (l|il )', 'codice di sicurezza',
 ];
 
 /** Words that identify a notice only in text that WhatsApp itself wrote. */
@@ -31,14 +33,14 @@ const GENERATED_NOTICE_PHRASES = [
   'ist ein Kontakt|es un contacto|est un contact|é um contato|è un contatto',
 ];
 
-const ENCRYPTION_PATTERN = buildPhrasePattern(ENCRYPTION_PHRASES);
+const OPENING_PATTERN = buildPhrasePattern(OPENING_PHRASES);
 const NOTICE_PATTERN = buildPhrasePattern(NOTICE_PHRASES);
 const GENERATED_NOTICE_PATTERN = buildPhrasePattern(GENERATED_NOTICE_PHRASES);
 // An attachment, a location and a poll also begin with U+200E, but have a colon before user text.
 const GENERATED_TEXT_PATTERN = /^\u200e[^<:\n]{1,300}/;
 
-export function hasEncryptionPhrase(text: string): boolean {
-  return ENCRYPTION_PATTERN.test(text);
+export function isOpeningNotice(text: string): boolean {
+  return OPENING_PATTERN.test(text);
 }
 
 export function hasNoticePhrase(text: string): boolean {

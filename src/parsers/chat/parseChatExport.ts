@@ -9,7 +9,7 @@ import { decideDateOrder } from './dateOrder';
 import { convertCarriageReturns, detectExportFormat } from './exportFormat';
 import { createHeaderScanner, haveSameFormat, Header } from './headers';
 import { createBodyParser } from './messageBody';
-import { formatSentAt, removeDifferentlyPaddedHeaders, removePastedHeaders } from './pastedHeaders';
+import { getSentAt, removeDifferentlyPaddedHeaders, removePastedHeaders } from './pastedHeaders';
 
 const LINES_PER_STEP = 5_000;
 
@@ -75,7 +75,7 @@ function createMessageReader(
       const body = parseBody(text.slice(header.bodyOffset, headers[messageIndex + 1]?.lineOffset));
       return {
         messageIndex,
-        sentAt: formatSentAt(header, dateOrder),
+        sentAt: getSentAt(header, dateOrder),
         sender: body.sender,
         prefix: text.slice(header.lineOffset, header.bodyOffset) + body.label,
         text: body.text,

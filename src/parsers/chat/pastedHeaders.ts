@@ -26,7 +26,7 @@ export function removeDifferentlyPaddedHeaders(headers: Header[]): Header[] {
   }, headers);
 }
 
-export function formatSentAt({ date, time }: Header, dateOrder: DateOrder): string {
+export function getSentAt({ date, time }: Header, dateOrder: DateOrder): string {
   return `${date[dateOrder]}T${time.value}`;
 }
 
@@ -46,7 +46,7 @@ export function removePastedHeaders(
     const isCopy =
       endsMessagesWithCrlf &&
       text[header.lineOffset - 2] !== '\r' &&
-      formatSentAt(header, dateOrder) < formatSentAt(outerHeader, dateOrder);
+      getSentAt(header, dateOrder) < getSentAt(outerHeader, dateOrder);
     if (isCopy || header.date[dateOrder] === null) {
       return false;
     }

@@ -29,11 +29,12 @@ async function readTextTranscript(fileStore: FileStore, path: string): Promise<T
   if (detectExportFormat(legacyHookDecode(sample)) === null) {
     return null;
   }
-  const isTooLarge = (await fileStore.getFileSize(path)) > MAX_CHAT_TEXT_BYTES;
-  return {
-    text: isTooLarge ? null : legacyHookDecode(await fileStore.readBytes(path)),
-    entries: [],
-  };
+  if ((await fileStore.getFileSize(path)) > MAX_CHAT_TEXT_BYTES) {
+    return { text: null, entries: [] };
+  }
+  // Unlike decodeText, this keeps the line endings, by which the parser finds copied messages.
+  const text = legacyHookDecode(await fileStore.readBytes(path)).replaceAll('\0', '\ufffd');
+  return { text, entries: [] };
 }
 
 async function readEntryTranscript(

@@ -1,11 +1,7 @@
 import { parseChatExport, ParsedChat } from '../../parsers/chat/parseChatExport';
 import { countChatMessages, insertChatMessages } from '../../repositories/chatMessageRepository';
-import {
-  getChatDetails,
-  saveChatDetails,
-  updateChatEvidence,
-} from '../../repositories/chatRepository';
-import { getEvidence } from '../../repositories/evidenceRepository';
+import { getChatDetails, saveChatDetails } from '../../repositories/chatRepository';
+import { getEvidence, updateEvidence } from '../../repositories/evidenceRepository';
 import { DateOrder } from '../../types/chat';
 import { AppDependencies } from '../../types/dependencies';
 import { JobOptions, Progress } from '../../types/jobs';
@@ -79,7 +75,7 @@ export async function indexChatExport(
 
   const { ambiguousDate } = chat;
   await database.runTransaction(async transaction => {
-    await updateChatEvidence(transaction, evidenceId, {
+    await updateEvidence(transaction, evidenceId, {
       chatStatus: chat.status === 'parsed' ? 'pending' : chat.status,
       hasUnsupportedEncoding: text.includes('\ufffd'),
     });
@@ -96,7 +92,7 @@ export async function indexChatExport(
       chat,
       scaleProgress(options, PARSING_PERCENT, 100),
     );
-    await updateChatEvidence(database, evidenceId, { chatStatus: 'parsed' });
+    await updateEvidence(database, evidenceId, { chatStatus: 'parsed' });
   }
   return chat.status;
 }
