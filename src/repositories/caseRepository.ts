@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { runBulkDeletion } from '../database/searchIndexErasure';
 import { insertRow, selectNumber, selectRow, selectRows, updateRow } from '../database/statements';
 import { Case, CaseCounts, CaseFields, caseSchema } from '../types/case';
 import { SqlExecutor } from '../types/database';
@@ -25,8 +26,10 @@ export function updateCase(
 }
 
 /** Child rows and their search entries are removed by cascade. */
-export async function deleteCaseRow(executor: SqlExecutor, caseId: string): Promise<void> {
-  await executor.execute('DELETE FROM cases WHERE id = ?', [caseId]);
+export function deleteCaseRow(transaction: SqlExecutor, caseId: string): Promise<void> {
+  return runBulkDeletion(transaction, ['events', 'evidence', 'recordings', 'log_entries'], () =>
+    transaction.execute('DELETE FROM cases WHERE id = ?', [caseId]),
+  );
 }
 
 export function getCase(executor: SqlExecutor, caseId: string): Promise<Case> {

@@ -2,6 +2,7 @@ import { ReactNode } from 'react';
 import { getErrorCode, getUserMessage } from '../../utils/errors';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { IconName } from '../ui/Icon';
 import { Screen } from '../ui/Screen';
 import { ScreenBody } from '../ui/ScreenBody';
 import { ScreenFooter } from '../ui/ScreenFooter';
@@ -14,6 +15,7 @@ interface FormScreenProps {
   state: DraftFormState;
   title: string;
   submitLabel: string;
+  submitIcon?: IconName;
   headerActions?: ReactNode;
   children: ReactNode;
 }
@@ -28,6 +30,7 @@ export function FormScreen({
   state,
   title,
   submitLabel,
+  submitIcon,
   headerActions,
   children,
 }: FormScreenProps): ReactNode {
@@ -60,7 +63,12 @@ export function FormScreen({
             {state.saveError !== null && (
               <Banner tone="danger" message={getSaveErrorMessage(state.saveError)} />
             )}
-            <Button label={submitLabel} isBusy={state.isSaving} onPress={state.submitForm} />
+            <Button
+              label={submitLabel}
+              icon={submitIcon}
+              isBusy={state.isSaving}
+              onPress={state.submitForm}
+            />
           </ScreenFooter>
         </>
       )}

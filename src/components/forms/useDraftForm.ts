@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { DefaultValues, FieldValues, useForm, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useAppDispatch } from '../../hooks/useAppStore';
@@ -15,7 +15,7 @@ interface DraftFormOptions<Input extends FieldValues, Output, Result> {
   /** Must survive a JSON round trip: use null or an empty string, not undefined. */
   defaultValues: DefaultValues<Input>;
   saveValues(values: Output): Promise<Result>;
-  successMessage: string;
+  successMessage?: string;
   /** Navigates away from the form. */
   onSaved(result: Result): void;
 }
@@ -51,6 +51,12 @@ export function useDraftForm<Input extends FieldValues, Output, Result>({
   // A ref, because a second tap can arrive before the render that shows the first.
   const hasSubmitted = useRef(false);
 
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: () => setSaveError(null) }),
+    [subscribe],
+  );
+
   async function deleteDraft(): Promise<void> {
     await draft.deleteDraft();
     dispatch(invalidateStoredData());
@@ -65,7 +71,9 @@ export function useDraftForm<Input extends FieldValues, Output, Result>({
     try {
       const result = await saveValues(values);
       await deleteDraft();
-      dispatch(showToast({ tone: 'success', message: successMessage }));
+      if (successMessage !== undefined) {
+        dispatch(showToast({ tone: 'success', message: successMessage }));
+      }
       allowExit();
       onSaved(result);
     } catch (error) {
