@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { booleanColumn, createJsonColumn } from '../database/columns';
+import { runBulkDeletion } from '../database/searchIndexErasure';
 import { insertRow, selectRow, selectRows, updateRow } from '../database/statements';
 import { SqlExecutor } from '../types/database';
 import { EvidenceItem, evidenceItemSchema } from '../types/evidence';
@@ -58,13 +59,12 @@ export function updateEvidence(
 }
 
 /** Passages, chat messages and event links are removed by cascade. */
-export async function deleteEvidenceRows(
-  executor: SqlExecutor,
-  evidenceIds: string[],
-): Promise<void> {
-  await executor.execute('DELETE FROM evidence WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(evidenceIds),
-  ]);
+export function deleteEvidenceRows(transaction: SqlExecutor, evidenceIds: string[]): Promise<void> {
+  return runBulkDeletion(transaction, ['evidence'], () =>
+    transaction.execute('DELETE FROM evidence WHERE id IN (SELECT value FROM json_each(?))', [
+      JSON.stringify(evidenceIds),
+    ]),
+  );
 }
 
 /** Returns the case's tags, most used first. */

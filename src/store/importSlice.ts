@@ -1,13 +1,7 @@
 import { createSlice, PayloadAction } from '@reduxjs/toolkit';
-import { BatchOutcome } from '../types/evidenceImport';
+import { BatchOutcome, ImportTarget } from '../types/evidenceImport';
 import { Progress } from '../types/jobs';
 import { PickedFile } from '../types/services/media';
-
-export interface ImportTarget {
-  caseId: string;
-  /** The key of the route whose form links the added items. */
-  linkingRouteKey?: string;
-}
 
 /** One pick of one or more files, from its start until the user has seen its result. */
 export interface ImportBatch extends ImportTarget, BatchOutcome {
@@ -113,6 +107,10 @@ export const importSlice = createSlice({
     },
   },
   selectors: {
+    selectIsImporting: (state, caseId: string): boolean =>
+      Object.values(state.batches).some(
+        batch => batch.caseId === caseId && batch.progress !== null,
+      ),
     selectWaitingBatch: (state): ImportBatch | undefined =>
       Object.values(state.batches).find(batch => batch.progress === null),
   },
@@ -130,4 +128,4 @@ export const {
   addPendingLinks,
   clearPendingLinks,
 } = importSlice.actions;
-export const { selectWaitingBatch } = importSlice.selectors;
+export const { selectIsImporting, selectWaitingBatch } = importSlice.selectors;

@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { AppDependencies } from '../types/dependencies';
+import { ImportTarget } from '../types/evidenceImport';
 import { Progress } from '../types/jobs';
 import { PickedFile } from '../types/services/media';
 import { canRetryImport, importBatch } from '../usecases/evidence/importBatch';
@@ -16,7 +17,6 @@ import {
   clearIncomingFiles,
   DuplicateAnswer,
   ImportBatch,
-  ImportTarget,
   recordDuplicateAnswer,
   removeBatch,
   setPermissionError,
@@ -155,14 +155,14 @@ export function retryBatch(batch: ImportBatch): AppThunk {
 
 export function closeBatch(batch: ImportBatch): AppThunk {
   return continueBatch(batch, async (dispatch, _getState, dependencies) => {
-    const { caseId, linkingRouteKey, addedIds, skippedIds, failures } = batch;
+    const { caseId, linkingRouteKey, addedIds, skippedIds, duplicates, failures } = batch;
     dispatch(
       addPendingLinks({ caseId, linkingRouteKey, evidenceIds: [...addedIds, ...skippedIds] }),
     );
     dispatch(removeBatch(batch.id));
     await releasePickedFiles(
       dependencies,
-      failures.map(({ file }) => file),
+      [...duplicates, ...failures].map(({ file }) => file),
     );
   });
 }

@@ -36,6 +36,12 @@ export type PendingImport = z.infer<typeof pendingImportSchema> & {
   details: Partial<EvidenceDetails>;
 };
 
+export interface ImportTarget {
+  caseId: string;
+  /** The key of the route whose form links the added items. */
+  linkingRouteKey?: string;
+}
+
 export interface DuplicateFile {
   file: PickedFile;
   existingId: string;

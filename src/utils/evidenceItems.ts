@@ -1,7 +1,7 @@
 import { MAX_TEXT_SIZE_BYTES } from '../constants/evidenceLimits';
 import { CaseItem } from '../types/caseItem';
 import { EventFields } from '../types/event';
-import { EvidenceItem } from '../types/evidence';
+import { EvidenceFilter, EvidenceItem } from '../types/evidence';
 import { opensAsConversation } from './chatStatus';
 import { splitFileName } from './fileNames';
 
@@ -32,4 +32,8 @@ export function buildEventPrefill(items: EvidenceItem[]): Partial<EventFields> {
     date,
     evidenceIds: items.map(item => item.id),
   };
+}
+
+export function isFilterActive(filter: EvidenceFilter): boolean {
+  return Object.values(filter).some(Boolean);
 }

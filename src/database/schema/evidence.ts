@@ -1,4 +1,4 @@
-import { buildSearchIndexStatements } from './searchIndex';
+import { buildBodyIndexStatements, buildSearchIndexStatements } from './searchIndex';
 
 const INSERT_TAG_ROWS = `INSERT INTO evidence_tags (case_id, tag, number, original_date)
   SELECT DISTINCT new.case_id, value, new.number, new.original_date FROM json_each(new.tags);`;
@@ -61,7 +61,7 @@ export const EVIDENCE_SCHEMA = [
     text TEXT NOT NULL,
     UNIQUE (evidence_id, passage_index)
   )`,
-  ...buildSearchIndexStatements('evidence_passages', ['text']),
+  ...buildBodyIndexStatements('evidence_passages', 'old.text_preview IS NOT NULL'),
 
   // case_id has no foreign key: the row must outlive a deleted case until its files are removed.
   `CREATE TABLE pending_imports (

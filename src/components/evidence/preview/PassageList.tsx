@@ -26,7 +26,6 @@ export function PassageList({
   return (
     <View style={styles.container}>
       <FlashList
-        tabIndex={0}
         data={indices}
         initialScrollIndex={initialIndex || undefined}
         keyExtractor={String}

@@ -10,18 +10,27 @@ import { PdfPasswordDialog } from './PdfPasswordDialog';
 import { PreviewNotice } from './PreviewNotice';
 import { UnsupportedFileNotice } from './UnsupportedFileNotice';
 
-/** Fills its parent. `path` is absolute. */
-export function PdfPreview({ path }: { path: string }): ReactNode {
-  return <PdfDocument key={path} path={path} />;
+interface PdfPreviewProps {
+  /** Absolute. */
+  path: string;
+  /** For one volume of a longer document. */
+  numbering?: { firstPageNumber: number; pageCount: number };
 }
 
-function PdfDocument({ path }: { path: string }): ReactNode {
+/** Fills its parent. */
+export function PdfPreview(props: PdfPreviewProps): ReactNode {
+  return <PdfDocument key={props.path} {...props} />;
+}
+
+function PdfDocument({ path, numbering }: PdfPreviewProps): ReactNode {
   const { fileStore, views } = useServices();
   const showPrompt = usePrompt();
   const [password, setPassword] = useState<string>();
   const [failure, setFailure] = useState<'passwordRequired' | 'unreadable' | null>(null);
   const [pageCount, setPageCount] = useState(0);
   const [pageNumber, setPageNumber] = useState(1);
+  const shownPageNumber = (numbering?.firstPageNumber ?? 1) + pageNumber - 1;
+  const shownPageCount = numbering?.pageCount ?? pageCount;
 
   async function requestPassword(): Promise<void> {
     const enteredPassword = await showPrompt<string>(close => (
@@ -59,7 +68,7 @@ function PdfDocument({ path }: { path: string }): ReactNode {
         <View style={styles.pageLabel}>
           <Badge
             tone="overlay"
-            label={`Page ${formatInteger(pageNumber)} of ${formatInteger(pageCount)}`}
+            label={`Page ${formatInteger(shownPageNumber)} of ${formatInteger(shownPageCount)}`}
           />
         </View>
       )}

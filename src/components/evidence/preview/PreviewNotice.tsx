@@ -15,7 +15,7 @@ interface PreviewNoticeProps {
 /** Fills the preview area when there is no content to show. */
 export function PreviewNotice({ icon, title, message, children }: PreviewNoticeProps): ReactNode {
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={styles.content}>
       <Icon name={icon} size={44} color="primary" />
       <AppText variant="bodyStrong" align="center" numberOfLines={2} style={styles.text}>
         {title}
