@@ -4,6 +4,14 @@ import { CSSProperties, ReactElement, UIEvent, useEffect, useEffectEvent, useSta
 import { PdfViewProps } from '../../../src/types/services/views';
 import { PdfjsPage } from './PdfjsPage';
 
+// Decoders for scans, and fonts that a PDF does not embed. The production build omits them.
+const PACKAGE_URL = new URL('../..', new URL(workerUrl, location.origin));
+const RESOURCE_URLS = {
+  cMapUrl: `${PACKAGE_URL}cmaps/`,
+  standardFontDataUrl: `${PACKAGE_URL}standard_fonts/`,
+  wasmUrl: `${PACKAGE_URL}wasm/`,
+};
+
 async function loadPages(
   source: { url: string; password?: string },
   signal: AbortSignal,
@@ -11,7 +19,7 @@ async function loadPages(
   const { getDocument, GlobalWorkerOptions } = await import('pdfjs-dist/legacy/build/pdf.mjs');
   signal.throwIfAborted();
   GlobalWorkerOptions.workerSrc = workerUrl;
-  const loadingTask = getDocument(source);
+  const loadingTask = getDocument({ ...source, ...RESOURCE_URLS });
   signal.addEventListener('abort', () => loadingTask.destroy());
   const pdf = await loadingTask.promise;
   return Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)));
