@@ -35,6 +35,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* native-stack sets `display: none` on a covered screen. FlashList then measures a height of 0
    for each row and mounts them all. */
 [aria-hidden='true'][style*='display: none'] {
