@@ -19,6 +19,8 @@ const KEY_EVENT_COLUMNS: Column[] = [
 const SPACIOUS_LINE_CAPACITY = 3;
 const COMPACT_LINE_CAPACITY = 13;
 const CHARACTERS_PER_LINE = 100;
+/** A longer fact takes the full width. */
+const MAX_SHORT_FACT_LENGTH = 60;
 
 function renderFacts(
   { caseFacts, options, generatedDate }: ReportContent,
@@ -35,7 +37,8 @@ function renderFacts(
   ].map(
     ([label, value]) =>
       value &&
-      markup`<div class="fact"><div class="muted">${label}</div>${renderUserText(value, 'strong')}</div>`,
+      markup`<div class="fact ${value.length > MAX_SHORT_FACT_LENGTH && 'long'}">
+        <div class="muted">${label}</div>${renderUserText(value, 'strong')}</div>`,
   );
   return markup`<div class="facts">${facts}</div>`;
 }

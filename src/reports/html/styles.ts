@@ -34,6 +34,8 @@ th:last-child, td:last-child { padding-right: 0; }
 th { padding-top: 4pt; padding-bottom: 4pt; border-bottom: 0.75pt solid ${INK}; color: ${MUTED};
   font-size: 8pt; font-weight: 600; }
 td { border-bottom: 0.75pt solid ${RULE}; }
+.citation-grid { margin-top: 4pt; }
+.citation-grid div { display: inline-block; width: 33.3%; vertical-align: top; }
 tr.short { page-break-inside: avoid; }
 .gap td { padding: 4pt 0; background: #F5F7FA; color: ${MUTED}; font-size: 8pt; text-align: center; }`;
 
@@ -43,7 +45,8 @@ const COVER_CSS = `
 .cover h1 { padding: 8pt 0 18pt; border-bottom: 1.5pt solid ${INK}; font-size: 34pt; }
 .facts { padding-top: 10pt; }
 .fact { display: inline-block; width: 33.3%; padding: 11pt 10pt 0 0; vertical-align: top; }
-.fact .strong { font-size: 10.5pt; line-height: 1.4; }
+.fact.long { width: 100%; }
+.fact .strong { font-size: 10.5pt; line-height: 1.4; text-align: left; }
 .cover.compact { padding-top: 0; }
 .compact h1 { padding: 4pt 0 10pt; font-size: 28pt; }
 .compact h3 { margin: 16pt 0 2pt; }

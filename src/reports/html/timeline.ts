@@ -1,7 +1,7 @@
 import { CATEGORY_DISPLAY } from '../../constants/categories';
 import { SECTION_TITLES } from '../../constants/reports';
 import { DateFormatter } from '../../utils/dateFormatter';
-import { formatEvidenceNumber, formatRecordingNumber } from '../../utils/format';
+import { formatCount, formatEvidenceNumber, formatRecordingNumber } from '../../utils/format';
 import { NumberedEvent, Pagination, ReportContent } from '../types';
 import { markup, Markup, MarkupValue, renderUserText } from './markup';
 import { renderPageLink, renderReference } from './pageLink';
@@ -14,6 +14,9 @@ const COLUMNS: Column[] = [
   { label: 'Category', width: 76 },
   { label: 'See', width: 72 },
 ];
+
+/** More citations than this are set in columns below the description. */
+const MAX_CITATIONS_IN_COLUMN = 8;
 
 interface Citation {
   sortIndex: number;
@@ -77,14 +80,17 @@ export function renderTimeline(
   formatter: DateFormatter,
 ): Markup[] {
   const citations = buildCitations(content, pagination, formatter);
-  const rows = content.events.map(event =>
-    renderRow([
+  const rows = content.events.map(event => {
+    const labels = renderCitations(event, citations);
+    const grid =
+      labels.length > MAX_CITATIONS_IN_COLUMN && markup`<div class="citation-grid">${labels}</div>`;
+    return renderRow([
       markup`<span class="single-line">${event.number}</span>`,
       renderDate(event, formatter),
-      renderSummary(event, event.date > content.generatedDate),
+      [renderSummary(event, event.date > content.generatedDate), grid],
       CATEGORY_DISPLAY[event.category].label,
-      renderCitations(event, citations),
-    ]),
-  );
+      grid ? formatCount(labels.length, 'item') : labels,
+    ]);
+  });
   return renderTableSection(SECTION_TITLES.timeline, COLUMNS, rows);
 }

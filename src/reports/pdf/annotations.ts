@@ -1,4 +1,4 @@
-import { AnnotationFlags, PDFDict, PDFName, PDFPage, PDFRawStream } from '@cantoo/pdf-lib';
+import { AnnotationFlags, PDFDict, PDFName, PDFPage, PDFStream } from '@cantoo/pdf-lib';
 import { Box } from '../pageLayout';
 import {
   getDictionary,
@@ -43,27 +43,41 @@ function getRectangle(annotation: PDFDict): Box {
   return getBoundingBox(listNumbers(getEntry(annotation, 'Rect')));
 }
 
-function isVisible(annotation: PDFDict, { matrix, box }: Placement): boolean {
+function listInkPaths(annotation: PDFDict): number[][] {
+  return listElements(getEntry(annotation, 'InkList')).map(listNumbers);
+}
+
+/** Returns the annotation's area on the report's page, within the imported page's crop. */
+function getPlacedBox(annotation: PDFDict, { matrix, box }: Placement): Box {
+  // Some writers give a highlight or an ink stroke a wrong /Rect, and viewers draw it all the same.
+  const points = [listNumbers(getEntry(annotation, 'QuadPoints')), ...listInkPaths(annotation)];
+  const pointsBox = getBoundingBox(points.flat());
+  const sourceBox = hasArea(pointsBox) ? pointsBox : getRectangle(annotation);
+  return intersectBoxes(transformBox(matrix, sourceBox), box);
+}
+
+function isVisible(annotation: PDFDict, placement: Placement): boolean {
   const flags = getNumber(annotation, 'F') ?? 0;
   // eslint-disable-next-line no-bitwise
   const isHidden = (flags & (AnnotationFlags.Hidden | AnnotationFlags.NoView)) !== 0;
-  const overlap = intersectBoxes(transformBox(matrix, getRectangle(annotation)), box);
-  return !isHidden && overlap.width >= 0 && overlap.height >= 0;
+  const { width, height } = getPlacedBox(annotation, placement);
+  return !isHidden && width >= 0 && height >= 0;
 }
 
-function findAppearance(annotation: PDFDict): PDFRawStream | undefined {
+function findAppearance(annotation: PDFDict): PDFStream | undefined {
   const normal = getEntry(getDictionary(annotation, 'AP'), 'N');
   const stream = normal instanceof PDFDict ? getEntry(normal, getName(annotation, 'AS')) : normal;
-  return stream instanceof PDFRawStream ? stream : undefined;
+  return stream instanceof PDFStream ? stream : undefined;
 }
 
 /** Positions the appearance as ISO 32000-1, 12.5.5 specifies. */
 function flattenAppearance(
   annotation: PDFDict,
-  { dict, contents }: PDFRawStream,
+  appearance: PDFStream,
   { page, matrix, box }: Placement,
   { target, copyEntries }: ObjectCopier,
 ): void {
+  const { dict } = appearance;
   const formMatrix = listNumbers(getEntry(dict, 'Matrix'));
   const formBox = transformBox(
     formMatrix.length > 0 ? formMatrix : IDENTITY_MATRIX,
@@ -72,7 +86,7 @@ function flattenAppearance(
   if (!hasArea(formBox)) {
     return;
   }
-  const form = target.stream(contents, {
+  const form = target.stream(appearance.getContents(), {
     Type: 'XObject',
     Subtype: 'Form',
     ...copyEntries(dict, ['BBox', 'Matrix', 'Resources', 'Group', 'Filter', 'DecodeParms']),
@@ -84,23 +98,22 @@ function flattenAppearance(
 
 function copyMarkup(
   annotation: PDFDict,
-  { matrix }: Placement,
+  placement: Placement,
   { target, copyEntries }: ObjectCopier,
 ): PDFDict {
+  const { matrix } = placement;
   const coordinates = COORDINATE_KEYS.filter(key => getEntry(annotation, key)).map(key => [
     key,
     transformPoints(matrix, listNumbers(getEntry(annotation, key))),
   ]);
-  const inkPaths = listElements(getEntry(annotation, 'InkList')).map(path =>
-    transformPoints(matrix, listNumbers(path)),
-  );
+  const inkPaths = listInkPaths(annotation).map(path => transformPoints(matrix, path));
   const geometry: Record<string, number[]> = Object.fromEntries(coordinates);
   return target.obj({
     ...copyEntries(annotation, COPIED_KEYS),
     ...geometry,
     Type: 'Annot',
     F: AnnotationFlags.Print,
-    Rect: toRectangle(transformBox(matrix, getRectangle(annotation))),
+    Rect: toRectangle(getPlacedBox(annotation, placement)),
     InkList: inkPaths.length > 0 ? inkPaths : undefined,
   });
 }

@@ -12,6 +12,10 @@ import {
 } from '@cantoo/pdf-lib';
 import { getDictionary, getEntry } from './dictionaries';
 
+const FONT_SIZE_PATTERN = /([\d.]+)\s+Tf/;
+/** pdf-lib clips a value this far inside the top and bottom edges together. */
+const FIELD_PADDING = 2;
+
 function getValueText({ acroField }: PDFField): string {
   const value = acroField.V();
   return value instanceof PDFString || value instanceof PDFHexString ? value.decodeText() : '';
@@ -33,6 +37,15 @@ function convertToFreeText(field: PDFField): void {
   }
 }
 
+function shrinkFontToFit({ acroField }: PDFField): void {
+  const fontSize = Number(FONT_SIZE_PATTERN.exec(acroField.getDefaultAppearance() ?? '')?.[1]);
+  const heights = acroField.getWidgets().map(widget => widget.getRectangle().height);
+  const maxFontSize = Math.min(...heights) - FIELD_PADDING;
+  if (fontSize > maxFontSize) {
+    acroField.setFontSize(maxFontSize);
+  }
+}
+
 /** Returns false when `font` lacks a character of the value, or pdf-lib cannot draw the field. */
 function drawAppearance(field: PDFField, font: PDFFont): boolean {
   const codePoints = font.getCharacterSet();
@@ -41,6 +54,7 @@ function drawAppearance(field: PDFField, font: PDFFont): boolean {
     return false;
   }
   try {
+    shrinkFontToFit(field);
     field.defaultUpdateAppearances(font);
     return true;
   } catch {

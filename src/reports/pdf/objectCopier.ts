@@ -8,6 +8,7 @@ import {
   PDFObject,
   PDFRawStream,
   PDFRef,
+  PDFStream,
 } from '@cantoo/pdf-lib';
 import { getEntry, getName, listElements } from './dictionaries';
 import { stripJpegMetadata } from './stripJpegMetadata';
@@ -32,7 +33,7 @@ export interface ObjectCopier {
 }
 
 function isExcluded(object: PDFObject): boolean {
-  const dictionary = object instanceof PDFRawStream ? object.dict : object;
+  const dictionary = object instanceof PDFStream ? object.dict : object;
   return (
     dictionary instanceof PDFDict &&
     (EXCLUDED_TYPES.has(getName(dictionary, 'Type')) ||
@@ -41,7 +42,7 @@ function isExcluded(object: PDFObject): boolean {
   );
 }
 
-function isJpeg({ dict }: PDFRawStream): boolean {
+function isJpeg({ dict }: PDFStream): boolean {
   const filter = getEntry(dict, 'Filter');
   const [outerFilter = filter] = listElements(filter);
   return String(outerFilter) === '/DCTDecode';
@@ -75,10 +76,13 @@ export function createObjectCopier(source: PDFContext, target: PDFContext): Obje
     return copy;
   }
 
-  function copyStream(stream: PDFRawStream): PDFRawStream {
+  function copyStream(stream: PDFStream): PDFRawStream {
     const entries = stream.dict.entries().filter(([key]) => !EXCLUDED_STREAM_KEY.test(String(key)));
-    const contents = isJpeg(stream) ? stripJpegMetadata(stream.contents) : stream.contents;
-    return PDFRawStream.of(copyDictionary(entries), contents);
+    const contents = stream.getContents();
+    return PDFRawStream.of(
+      copyDictionary(entries),
+      isJpeg(stream) ? stripJpegMetadata(contents) : contents,
+    );
   }
 
   function copyObject(object: PDFObject | undefined): PDFObject {
@@ -91,7 +95,7 @@ export function createObjectCopier(source: PDFContext, target: PDFContext): Obje
     if (object instanceof PDFRef) {
       return copyReference(object);
     }
-    if (object instanceof PDFRawStream) {
+    if (object instanceof PDFStream) {
       return copyStream(object);
     }
     if (object instanceof PDFDict) {
