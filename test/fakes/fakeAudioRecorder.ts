@@ -10,13 +10,15 @@ export interface FakeAudioRecorder extends AudioRecorder {
   isRecording: boolean;
   /** Records `durationMs` of sound at once: one sample and one byte for each 100 ms. */
   captureAudio(durationMs: number, levelDb?: number): void;
+  /** Sets the position of the next sample, without the samples before it. */
+  skipToPosition(positionMs: number): void;
   /** What iOS does when a call comes in. No event is sent, and the samples end. */
   suspendRecording(): void;
 }
 
 /**
  * Like nitro-sound, it sends a sample every 100 ms while it records. Its position moves only
- * through `captureAudio`, so durations do not depend on how fast a test runs.
+ * when a test moves it, so durations do not depend on how fast a test runs.
  */
 export function createFakeAudioRecorder(): FakeAudioRecorder {
   let output: { path: string; onSample(sample: RecorderSample): void } | undefined;
@@ -66,6 +68,9 @@ export function createFakeAudioRecorder(): FakeAudioRecorder {
         sample = { positionMs: sample.positionMs + SAMPLE_INTERVAL_MS, levelDb };
         output.onSample(sample);
       }
+    },
+    skipToPosition(positionMs) {
+      sample = { ...sample, positionMs };
     },
     suspendRecording: () => setRecording(false),
   };

@@ -2,7 +2,7 @@ import { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectTrack } from '../../store/playbackSlice';
-import { seekAudio } from '../../store/playbackThunks';
+import { seekAudio, stopAudio } from '../../store/playbackThunks';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
@@ -27,7 +27,12 @@ export function AudioPlayer({ path, durationMs: storedDurationMs }: AudioPlayerP
   usePlaybackGuard(path);
 
   function seekTo(positionMs: number): void {
-    dispatch(seekAudio(path, Math.round(Math.max(0, Math.min(positionMs, durationMs)))));
+    if (positionMs < durationMs) {
+      dispatch(seekAudio(path, Math.max(0, Math.round(positionMs))));
+    } else {
+      dispatch(stopAudio(path));
+      dispatch(seekAudio(path, 0));
+    }
   }
 
   return (

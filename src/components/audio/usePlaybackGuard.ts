@@ -5,10 +5,10 @@ import { useAppDispatch } from '../../hooks/useAppStore';
 import { stopAudio } from '../../store/playbackThunks';
 
 /**
- * Stops the playback of `path` when the app goes to the background, another screen covers this
- * one, or the calling component unmounts, as it does when the app locks.
+ * Stops `path`, or without it any file, when the app goes to the background, another screen covers
+ * this one, or the calling component unmounts, as it does when the app locks.
  */
-export function usePlaybackGuard(path: string): void {
+export function usePlaybackGuard(path?: string): void {
   const dispatch = useAppDispatch();
   const { lifecycle } = useServices();
 

@@ -1,3 +1,5 @@
 export type LogRouteParams = {
+  NewLogEntry: { caseId: string };
+  EditLogEntry: { logEntryId: string };
   LogEntryDetail: { logEntryId: string };
 };

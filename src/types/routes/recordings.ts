@@ -1,3 +1,5 @@
 export type RecordingRouteParams = {
+  Recorder: { caseId: string };
   RecordingDetail: { recordingId: string };
+  EditRecording: { recordingId: string };
 };

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { ReactNode } from 'react';
+import { useOutcomeToast } from '../../hooks/useOutcomeToast';
+import { useDeleteRecordingMutation } from '../../store/recordingApi';
+import { Recording } from '../../types/recording';
+import { splitFileName } from '../../utils/fileNames';
+import { formatRecordingNumber } from '../../utils/format';
+import { useShareFiles } from '../sharing/useShareFiles';
+import { IconButton } from '../ui/IconButton';
+import { useConfirmDeletion } from '../ui/useConfirmDeletion';
+
+/** The header buttons of a recording's screen. */
+export function RecordingActions({ recording }: { recording: Recording }): ReactNode {
+  const navigation = useNavigation();
+  const [deleteRecording] = useDeleteRecordingMutation();
+  const confirmDeletion = useConfirmDeletion();
+  const shareFiles = useShareFiles();
+  const showOutcome = useOutcomeToast();
+  const { id, caseId, title, fileUri, mimeType } = recording;
+  const reference = formatRecordingNumber(recording.number);
+
+  function shareRecording(): void {
+    const fileName = `${reference} ${title}${splitFileName(fileUri).extension}`;
+    shareFiles({ files: [{ fileUri, fileName }], mimeType });
+  }
+
+  async function deleteAndExit(): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      'Delete this recording?',
+      `${reference} and its audio file are removed from this phone and from any events that link to it.`,
+    );
+    if (
+      isConfirmed &&
+      (await showOutcome(deleteRecording({ id, caseId }).unwrap(), 'Recording deleted'))
+    ) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <>
+      <IconButton icon="export-variant" label="Share recording" onPress={shareRecording} />
+      <IconButton
+        icon="pencil-outline"
+        label="Edit title and notes"
+        onPress={() => navigation.navigate('EditRecording', { recordingId: id })}
+      />
+      <IconButton icon="trash-can-outline" label="Delete recording" onPress={deleteAndExit} />
+    </>
+  );
+}
