@@ -1,5 +1,7 @@
+import { createImage } from '../test/fixtures/evidenceFiles';
 import { createCase, getButton, getVisibleText, openFreshInstall, openSample } from './support/app';
 import { clearFaults, injectFault } from './support/device';
+import { addAndOpenDocument, openEmptyEvidenceSection } from './support/evidence';
 import { expect, test } from './support/test';
 
 test('keeps a case after a reload', async ({ page }) => {
@@ -9,6 +11,37 @@ test('keeps a case after a reload', async ({ page }) => {
   await page.reload();
 
   await expect(getVisibleText(page, 'My case')).toBeVisible();
+});
+
+test('serves a stored image after a reload that bypasses the cache', async ({ context, page }) => {
+  await openEmptyEvidenceSection(page);
+  await addAndOpenDocument(page, 'Photo.png', await createImage({ format: 'png' }));
+  const url = await page
+    .locator('img')
+    .first()
+    .evaluate((image: HTMLImageElement) => image.src);
+
+  const session = await context.newCDPSession(page);
+  await session.send('Page.reload', { ignoreCache: true });
+  await getButton(page, 'New case').waitFor();
+
+  const getImageWidth = async (imageUrl: string) =>
+    (await createImageBitmap(await (await fetch(imageUrl)).blob())).width;
+  expect(await page.evaluate(getImageWidth, url)).toBeGreaterThan(0);
+});
+
+test('downloads a stored HTML file instead of opening it as a page', async ({ page }) => {
+  await openFreshInstall(page);
+  await page.evaluate(async () => {
+    const directory = await navigator.storage.getDirectory();
+    const file = await directory.getFileHandle('page.html', { create: true });
+    await new Blob(['<!doctype html><p>Text</p>']).stream().pipeTo(await file.createWritable());
+  });
+
+  const download = page.waitForEvent('download');
+  await page.evaluate(() => location.assign('/stored-files/page.html'));
+
+  expect((await download).suggestedFilename()).toBe('page.html');
 });
 
 test('starts a second tab only after the first one closes', async ({ context, page }) => {
