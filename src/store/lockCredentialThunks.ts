@@ -4,7 +4,12 @@ import { verifyBiometrics } from '../usecases/lock/verifyBiometrics';
 import { PinResult, verifyPin } from '../usecases/lock/verifyPin';
 import { logError } from '../utils/logger';
 import { AppThunk } from './createStore';
-import { setBiometricOfferOpen, setBiometricSensor, startSession } from './lockSlice';
+import {
+  setBiometricOfferOpen,
+  setBiometricPromptDue,
+  setBiometricSensor,
+  startSession,
+} from './lockSlice';
 import { selectSettings, settingsApi } from './settingsApi';
 
 // These are thunks because a mutation would put the PIN into Redux actions.
@@ -52,6 +57,15 @@ export function checkBiometrics(promptMessage: string): AppThunk<Promise<boolean
       await dispatch(reloadSettings());
     }
     return isVerified;
+  };
+}
+
+export function unlockWithBiometrics(): AppThunk {
+  return async dispatch => {
+    dispatch(setBiometricPromptDue(false));
+    if (await dispatch(checkBiometrics('Unlock Daybinder'))) {
+      dispatch(startSession());
+    }
   };
 }
 

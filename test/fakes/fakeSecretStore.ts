@@ -1,7 +1,6 @@
 import { SecretName, SecretStore } from '../../src/types/services/storage';
 
-export function createFakeSecretStore(): SecretStore {
-  const secrets = new Map<SecretName, string>();
+export function createFakeSecretStore(secrets = new Map<SecretName, string>()): SecretStore {
   return {
     get: async name => secrets.get(name) ?? null,
     async set(name, value) {

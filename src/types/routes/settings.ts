@@ -1,3 +1,5 @@
 export type SettingsRouteParams = {
   Privacy: undefined;
+  SetPin: undefined;
+  DeleteAllData: undefined;
 };
