@@ -22,6 +22,16 @@ export function toColumnName(propertyName: string): string {
   return propertyName.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
+// Every query converts the same few column names.
+const propertyNames = new Map<string, string>();
+
 export function toPropertyName(columnName: string): string {
-  return columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+  let propertyName = propertyNames.get(columnName);
+  if (propertyName === undefined) {
+    propertyName = columnName.replace(/_([a-z])/g, (_match, letter: string) =>
+      letter.toUpperCase(),
+    );
+    propertyNames.set(columnName, propertyName);
+  }
+  return propertyName;
 }

@@ -45,7 +45,9 @@ function toQueryFunction<Argument, Result>(
   return async (argument, { extra, endpoint }) => {
     try {
       // RTK Query types the thunk's extra argument as unknown; createStore sets it.
-      return { data: await operation(extra as AppDependencies, argument) };
+      const result = await operation(extra as AppDependencies, argument);
+      // RTK Query rejects undefined data, so an operation without a result yields null.
+      return { data: (result ?? null) as Result };
     } catch (error) {
       logError(endpoint, error);
       return { error: { code: getErrorCode(error) } };

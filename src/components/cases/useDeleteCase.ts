@@ -4,14 +4,17 @@ import { Case, CaseCounts } from '../../types/case';
 import { formatCount } from '../../utils/format';
 import { useConfirmDeletion } from '../ui/useConfirmDeletion';
 
-function describeContents(counts: CaseCounts): string {
+function describeDeletion(counts: CaseCounts): string {
   const parts = [
-    formatCount(counts.eventCount, 'event'),
-    formatCount(counts.evidenceCount, 'evidence item'),
-    formatCount(counts.recordingCount, 'recording'),
-    formatCount(counts.logEntryCount, 'log entry', 'log entries'),
-  ];
-  return `${parts.join(', ')} and ${formatCount(counts.reportCount, 'report')}`;
+    counts.eventCount > 0 && formatCount(counts.eventCount, 'event'),
+    counts.evidenceCount > 0 && formatCount(counts.evidenceCount, 'evidence item'),
+    counts.recordingCount > 0 && formatCount(counts.recordingCount, 'recording'),
+    counts.logEntryCount > 0 && formatCount(counts.logEntryCount, 'log entry', 'log entries'),
+    counts.reportCount > 0 && formatCount(counts.reportCount, 'report'),
+  ].filter(Boolean);
+  return parts.length === 0
+    ? 'This removes the case and its details.'
+    : `This removes the case and everything in it: ${parts.join(', ')}.`;
 }
 
 /** Returns a function that deletes a case after a confirmation and resolves whether it did. */
@@ -23,9 +26,9 @@ export function useDeleteCase(): (record: Case) => Promise<boolean> {
 
   return async ({ id, title }) => {
     const { data: counts } = await loadCounts(id);
-    const contents = counts ? describeContents(counts) : 'everything in it';
+    const consequence = counts ? describeDeletion(counts) : 'This removes everything in the case.';
     return (
-      (await confirmDeletion(`Delete “${title}”?`, `This removes the case with ${contents}.`)) &&
+      (await confirmDeletion(`Delete “${title}”?`, consequence)) &&
       showOutcome(deleteCase(id).unwrap(), 'Case deleted')
     );
   };

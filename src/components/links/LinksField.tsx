@@ -3,7 +3,8 @@ import { CaseItem } from '../../types/caseItem';
 import { LocalDate } from '../../types/dates';
 import { EventLinks } from '../../types/event';
 import { toggleLink } from '../../utils/eventLinks';
-import { useAddEvidence } from '../evidence/useAddEvidence';
+import { ImportProgress } from '../evidence/import/ImportProgress';
+import { useAddEvidence } from '../evidence/import/useAddEvidence';
 import { ListRow } from '../ui/ListRow';
 import { Overlay } from '../ui/Overlay';
 import { LinkedItemList } from './LinkedItemList';
@@ -19,17 +20,18 @@ interface LinksFieldProps {
 
 export function LinksField({ caseId, date, links, onUpdate }: LinksFieldProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const addEvidence = useAddEvidence();
-  const closePicker = (): void => setIsPickerOpen(false);
-  const toggleItem = (item: CaseItem): void => onUpdate(current => toggleLink(current, item));
-
-  async function linkNewEvidence(): Promise<void> {
-    closePicker();
-    const addedIds = await addEvidence(caseId);
+  const showAddSheet = useAddEvidence(caseId, addedIds =>
     onUpdate(current => ({
       ...current,
       evidenceIds: [...new Set([...current.evidenceIds, ...addedIds])],
-    }));
+    })),
+  );
+  const closePicker = (): void => setIsPickerOpen(false);
+  const toggleItem = (item: CaseItem): void => onUpdate(current => toggleLink(current, item));
+
+  function linkNewEvidence(): void {
+    closePicker();
+    showAddSheet();
   }
 
   return (
@@ -42,6 +44,7 @@ export function LinksField({ caseId, date, links, onUpdate }: LinksFieldProps): 
           onPress={() => setIsPickerOpen(true)}
         />
       </LinkedItemList>
+      <ImportProgress caseId={caseId} />
       {isPickerOpen && (
         <Overlay onClose={closePicker}>
           <LinkPicker

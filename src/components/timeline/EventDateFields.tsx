@@ -11,7 +11,7 @@ import { TimeField } from '../ui/TimeField';
 import { EventFormValues } from './eventFormSchema';
 
 const PRECISION_LABELS: Record<DatePrecision, string> = {
-  day: 'Exact day',
+  day: 'Day',
   month: 'Month only',
   year: 'Year only',
 };

@@ -4,8 +4,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { sizes, spacing } from '../../theme/metrics';
 
-// Leaves room for a ScreenFooter and a field's error between the caret and the keyboard.
-const KEYBOARD_OFFSET = sizes.button + spacing.xl + spacing.xxxl;
+// Leaves room for a ScreenFooter and a field's error or suggestions below the caret.
+const KEYBOARD_OFFSET = sizes.button + 2 * spacing.xxxl;
 
 /** Scrolling content with the screen margin and a gap between its children. */
 export function ScreenBody({ children }: { children: ReactNode }): ReactNode {

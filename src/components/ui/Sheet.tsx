@@ -1,5 +1,5 @@
 import { ReactNode, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme/metrics';
@@ -15,9 +15,11 @@ interface SheetProps {
 
 /** A bottom sheet that is open while it is mounted. */
 export function Sheet(props: SheetProps): ReactNode {
+  // ActionSheet keeps its offset when the window is resized, which can move it off the screen.
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Overlay onClose={props.onClose}>
-      <SheetPanel {...props} />
+      <SheetPanel key={`${width}/${fontScale}`} {...props} />
     </Overlay>
   );
 }
