@@ -51,8 +51,16 @@ test('ignores older dates that were pasted in the other order', async () => {
   expect(dates).toEqual(['2026-01-01', '2026-02-04', '2026-02-14']);
 });
 
-test('asks when the only deciding date is older than the chat', async () => {
-  const chat = await parseChatExport(buildChat(['2/4/26', '25/12/25', '2/5/26']));
+test('asks when the only deciding date may have been pasted', async () => {
+  const chat = await parseChatExport(buildChat(['1/1/26', '2/4/26', '25/1/26', '2/5/26']));
 
   expect(chat.status).toBe('ambiguousDateOrder');
+});
+
+test('takes the only order that fits a file whose dates are not in sequence', async () => {
+  expect(await parseDates(['5/6/26', '1/2/26', '13/1/26'])).toEqual([
+    '2026-06-05',
+    '2026-02-01',
+    '2026-01-13',
+  ]);
 });

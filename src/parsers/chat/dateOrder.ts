@@ -1,45 +1,51 @@
-import { AmbiguousDate, DateOrder } from '../../types/chat';
+import { AmbiguousDate, DATE_ORDERS, DateOrder } from '../../types/chat';
+import { LocalDate } from '../../types/dates';
 import { WrittenDate } from './writtenDate';
 
-/*
- * A date such as 25/1/26 fits one order only, but it may belong to a message that was pasted from
- * a phone with the other order. Real messages run forward in time and pasted ones go back, so the
- * date's position decides how much it proves.
- */
-const PROOF_STRENGTHS = { none: 0, afterFirstMessage: 1, afterAllEarlierMessages: 2 };
-
-function getProofStrength(dates: WrittenDate[], order: DateOrder): number {
-  const firstDate = dates[0][order];
-  if (firstDate === null) {
-    return PROOF_STRENGTHS.none;
-  }
-  let strength = PROOF_STRENGTHS.none;
-  let latestDate = firstDate;
-  for (const date of dates) {
-    const reading = date[order];
-    if (reading === null || reading < firstDate) {
-      continue;
-    }
-    if (date.dmy !== null && date.mdy !== null) {
-      latestDate = reading > latestDate ? reading : latestDate;
-    } else if (reading >= latestDate) {
-      return PROOF_STRENGTHS.afterAllEarlierMessages;
-    } else {
-      strength = PROOF_STRENGTHS.afterFirstMessage;
-    }
-  }
-  return strength;
+function listReadings(dates: WrittenDate[], order: DateOrder): LocalDate[] {
+  return dates.flatMap(date => date[order] ?? []);
 }
 
 /**
- * Returns the order of `dates`, which are in file order, or a date to ask the user about when
- * both orders fit.
+ * A date such as 25/1/26 fits one order only. It is no proof when it goes back in time, because it
+ * may have been pasted from a phone that uses the other order.
+ */
+function isOrderProven(dates: WrittenDate[], order: DateOrder): boolean {
+  if (dates[0][order] === null) {
+    return false;
+  }
+  let latestDate = '';
+  for (const date of dates) {
+    const reading = date[order];
+    if (reading !== null && reading >= latestDate) {
+      if (date.dmy === null || date.mdy === null) {
+        return true;
+      }
+      latestDate = reading;
+    }
+  }
+  return false;
+}
+
+/** Dates that do not fit `order` can pass for pasted ones only when the others run forward. */
+function isOrderPossible(dates: WrittenDate[], order: DateOrder): boolean {
+  const readings = listReadings(dates, order);
+  return (
+    readings.length === dates.length ||
+    readings.every((reading, index) => index === 0 || reading >= readings[index - 1])
+  );
+}
+
+/**
+ * Returns the order of `dates`, which are distinct and in file order, or a date to ask the user
+ * about when both orders fit.
  */
 export function decideDateOrder(dates: WrittenDate[]): DateOrder | AmbiguousDate {
-  const dayFirstStrength = getProofStrength(dates, 'dmy');
-  const monthFirstStrength = getProofStrength(dates, 'mdy');
-  if (dayFirstStrength !== monthFirstStrength) {
-    return dayFirstStrength > monthFirstStrength ? 'dmy' : 'mdy';
+  for (const testOrder of [isOrderProven, isOrderPossible]) {
+    const orders = DATE_ORDERS.filter(order => testOrder(dates, order));
+    if (orders.length === 1) {
+      return orders[0];
+    }
   }
   for (const { text, dmy, mdy } of dates) {
     if (dmy !== null && mdy !== null && dmy !== mdy) {
@@ -47,6 +53,5 @@ export function decideDateOrder(dates: WrittenDate[]): DateOrder | AmbiguousDate
     }
   }
   // No date has two readings, so there is nothing to ask.
-  const countValidDates = (order: DateOrder): number => dates.filter(date => date[order]).length;
-  return countValidDates('dmy') >= countValidDates('mdy') ? 'dmy' : 'mdy';
+  return listReadings(dates, 'dmy').length >= listReadings(dates, 'mdy').length ? 'dmy' : 'mdy';
 }

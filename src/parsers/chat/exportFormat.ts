@@ -1,3 +1,4 @@
+import { HEADER_LAYOUTS } from './headerLayouts';
 import { createHeaderScanner, haveSameFormat, Header } from './headers';
 import { createBodyParser, MessageBody } from './messageBody';
 import { hasNoticePhrase, isOpeningNotice } from './notices';
@@ -35,7 +36,7 @@ export function convertCarriageReturns(text: string): string {
 }
 
 function listSampleLines(sample: string): SampleLine[] {
-  const scanner = createHeaderScanner(sample);
+  const scanner = createHeaderScanner(sample, HEADER_LAYOUTS);
   const parseBody = createBodyParser(new Set());
   const lines: SampleLine[] = [];
   while (scanner.offset < sample.length && lines.length < MAX_SAMPLE_HEADER_COUNT) {
@@ -47,13 +48,13 @@ function listSampleLines(sample: string): SampleLine[] {
   return lines;
 }
 
-function isChatLine({ header, sender, label, text }: SampleLine): boolean {
+function isChatLine({ header, sender, labelLength, text }: SampleLine): boolean {
   if (sender === null) {
-    return label !== '' || hasNoticePhrase(text);
+    return labelLength > 0 || hasNoticePhrase(text);
   }
   // Logs share `[2026-02-04 22:35:10]` with Swedish iPhones. Android never writes seconds.
-  const hasLogTimestamp = header.hasSeconds && header.date.text === header.date.mdy;
-  if (hasLogTimestamp && (!header.hasBrackets || PROGRAM_NAME_PATTERN.test(sender))) {
+  const hasLogTimestamp = header.layout.hasSeconds && header.date.text === header.date.mdy;
+  if (hasLogTimestamp && (!header.layout.hasBrackets || PROGRAM_NAME_PATTERN.test(sender))) {
     return false;
   }
   return !NON_PERSON_PATTERNS.some(pattern => pattern.test(sender));

@@ -1,4 +1,4 @@
-import { DIGIT_RANGES, INVISIBLE_MARK_RANGES } from './characters';
+import { HeaderLayout } from './headerLayouts';
 import { memoizeParser } from './memoize';
 import { parseWrittenDate, WrittenDate } from './writtenDate';
 import { parseWrittenTime, WrittenTime } from './writtenTime';
@@ -10,26 +10,8 @@ export interface Header {
   bodyOffset: number;
   date: WrittenDate;
   time: WrittenTime;
-  hasBrackets: boolean;
-  hasSeconds: boolean;
-  isDateFirst: boolean;
+  layout: HeaderLayout;
 }
-
-const DIGIT = `[${DIGIT_RANGES}]`;
-const MARKS = `[${INVISIBLE_MARK_RANGES}]{0,3}`;
-const SPACE = '[ \u00a0\u202f]';
-const WORDS = `[^${DIGIT_RANGES}\\n]{0,24}?`;
-const DATE_SEPARATOR = `${MARKS}[./-]${SPACE}?`;
-const DATE = `${DIGIT}{1,4}${DATE_SEPARATOR}${DIGIT}{1,2}${DATE_SEPARATOR}${DIGIT}{1,4}(?!${DIGIT})\\.?`;
-const CLOCK = `${DIGIT}{1,2}(?:[:.]|${SPACE}h${SPACE})${DIGIT}{2}`;
-const SECONDS = `(?:[:.]|${SPACE}min${SPACE})${DIGIT}{2}`;
-const TERMINATOR = `(?:(\\])|${SPACE}[-–])(?:${SPACE}|(?![^\\r\\n]))`;
-
-/** Matches `2/4/26, 10:35 PM - ` and `[04.02.26, 22:35:10] `, with the date before or after. */
-const HEADER_PATTERN = new RegExp(
-  `${MARKS}(\\[)?${MARKS}(${DATE})?(${WORDS}${CLOCK})(${SECONDS})?(${WORDS})(${DATE})?${TERMINATOR}`,
-  'y',
-);
 
 export interface HeaderScanner {
   /** The offset of the next line. It equals the text's length after the last line. */
@@ -38,30 +20,20 @@ export interface HeaderScanner {
   scanLine(): Header | null;
 }
 
-export function createHeaderScanner(text: string): HeaderScanner {
+export function createHeaderScanner(text: string, layouts: HeaderLayout[]): HeaderScanner {
   const parseDate = memoizeParser(parseWrittenDate);
   const parseTime = memoizeParser(parseWrittenTime);
 
-  function readHeader(lineOffset: number): Header | null {
-    HEADER_PATTERN.lastIndex = lineOffset;
-    const match = HEADER_PATTERN.exec(text);
+  function readHeader(lineOffset: number, layout: HeaderLayout): Header | null {
+    const { pattern, groups } = layout;
+    pattern.lastIndex = lineOffset;
+    const match = pattern.exec(text);
     if (match === null) {
       return null;
     }
-    const [header, opening, leadingDate, clock, seconds, suffix, trailingDate, closing] = match;
-    const hasBrackets = opening !== undefined;
-    const isDateFirst = leadingDate !== undefined;
-    if (hasBrackets !== (closing !== undefined) || isDateFirst === (trailingDate !== undefined)) {
-      return null;
-    }
-    const date = parseDate(leadingDate ?? trailingDate);
-    const time = parseTime(clock + suffix);
-    if (date === null || time === null) {
-      return null;
-    }
-    const bodyOffset = lineOffset + header.length;
-    const hasSeconds = seconds !== undefined;
-    return { lineOffset, bodyOffset, date, time, hasBrackets, hasSeconds, isDateFirst };
+    const date = parseDate(match[groups.date]);
+    const time = parseTime(match[groups.clock] + match[groups.suffix]);
+    return date && time && { lineOffset, bodyOffset: pattern.lastIndex, date, time, layout };
   }
 
   const scanner: HeaderScanner = {
@@ -70,7 +42,11 @@ export function createHeaderScanner(text: string): HeaderScanner {
       const lineOffset = scanner.offset;
       const lineEnd = text.indexOf('\n', lineOffset);
       scanner.offset = lineEnd === -1 ? text.length : lineEnd + 1;
-      return readHeader(lineOffset);
+      let header: Header | null = null;
+      for (let index = 0; header === null && index < layouts.length; index += 1) {
+        header = readHeader(lineOffset, layouts[index]);
+      }
+      return header;
     },
   };
   return scanner;
@@ -78,9 +54,7 @@ export function createHeaderScanner(text: string): HeaderScanner {
 
 export function haveSameFormat(first: Header, second: Header): boolean {
   return (
-    first.hasBrackets === second.hasBrackets &&
-    first.hasSeconds === second.hasSeconds &&
-    first.isDateFirst === second.isDateFirst &&
+    first.layout === second.layout &&
     first.date.format === second.date.format &&
     first.time.format === second.time.format
   );

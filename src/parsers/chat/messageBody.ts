@@ -5,13 +5,12 @@ import { hasNoticePhrase, isLabelledNotice } from './notices';
 /** Everything between a message's header and the next one, split into its parts. */
 export interface MessageBody {
   sender: string | null;
-  /** The characters before `text`, for example `Sam: `. */
-  label: string;
+  /** The number of characters before `text`: 5 for `Sam: `. */
+  labelLength: number;
   text: string;
 }
 
-// The first colon before a space, because a name can contain one too: `Sam :)`.
-const SENDER_PATTERN = /^[^\n]{1,100}?(?=:(?:\s|$))/;
+const MAX_SENDER_LENGTH = 100;
 const QUOTATION_MARK_PATTERN = /["“”„«»「」]/g;
 
 /** True for the text before the colon of `Sam created group "Re: house"`. */
@@ -21,7 +20,8 @@ function hasOpenQuotation(name: string): boolean {
 
 function parseSender(rawName: string): string | null {
   const name = normalizeSpacing(rawName);
-  return name === '' || hasOpenQuotation(name) || hasNoticePhrase(name) ? null : name;
+  const isNotice = rawName.includes('\n') || hasOpenQuotation(name) || hasNoticePhrase(name);
+  return name === '' || isNotice ? null : name;
 }
 
 /** Converts line breaks to LF and removes the blank lines at the end. */
@@ -39,12 +39,17 @@ export function createBodyParser(knownSenders: Set<string>): (rawBody: string) =
   const getSender = memoizeParser(parseSender);
 
   function findSenderEnd(body: string): number {
-    const match = SENDER_PATTERN.exec(body);
-    if (match !== null) {
-      return match[0].length;
+    const firstIndex = body.indexOf(':');
+    // A name can contain a colon too, as in `Sam :)`.
+    for (let index = firstIndex; index !== -1; index = body.indexOf(':', index + 1)) {
+      if (index > MAX_SENDER_LENGTH) {
+        break;
+      }
+      if (index + 1 === body.length || ' \u00a0\n'.includes(body[index + 1])) {
+        return index;
+      }
     }
-    const colonIndex = body.indexOf(':');
-    return colonIndex > 0 && knownSenders.has(body.slice(0, colonIndex)) ? colonIndex : -1;
+    return firstIndex > 0 && knownSenders.has(body.slice(0, firstIndex)) ? firstIndex : -1;
   }
 
   return rawBody => {
@@ -56,6 +61,6 @@ export function createBodyParser(knownSenders: Set<string>): (rawBody: string) =
       sender = isLabelledNotice(body.slice(textIndex)) ? null : sender;
       textIndex += 1;
     }
-    return { sender, label: body.slice(0, textIndex), text: body.slice(textIndex) };
+    return { sender, labelLength: textIndex, text: body.slice(textIndex) };
   };
 }

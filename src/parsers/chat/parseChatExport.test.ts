@@ -46,7 +46,7 @@ test('keeps a title as the preamble', async () => {
 test('stops a long parse when its signal aborts', async () => {
   const controller = new AbortController();
 
-  const result = parseChatExport(buildLongChat(6_000), {
+  const result = parseChatExport(buildLongChat(11_000), {
     signal: controller.signal,
     onProgress: () => controller.abort(),
   });

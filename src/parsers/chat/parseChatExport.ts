@@ -9,9 +9,9 @@ import { decideDateOrder } from './dateOrder';
 import { convertCarriageReturns, detectExportFormat } from './exportFormat';
 import { createHeaderScanner, haveSameFormat, Header } from './headers';
 import { createBodyParser } from './messageBody';
-import { getSentAt, removeDifferentlyPaddedHeaders, removePastedHeaders } from './pastedHeaders';
+import { getSentAt, listOwnDates, removePastedHeaders } from './pastedHeaders';
 
-const LINES_PER_STEP = 5_000;
+const LINES_PER_STEP = 10_000;
 
 export interface ParsedChat {
   status: 'parsed';
@@ -42,7 +42,7 @@ async function scanHeaders(
   firstHeader: Header,
   { signal, onProgress }: JobOptions,
 ): Promise<Header[]> {
-  const scanner = createHeaderScanner(text);
+  const scanner = createHeaderScanner(text, [firstHeader.layout]);
   const headers: Header[] = [];
   for (let lineCount = 1; scanner.offset < text.length; lineCount += 1) {
     const header = scanner.scanLine();
@@ -77,7 +77,7 @@ function createMessageReader(
         messageIndex,
         sentAt: getSentAt(header, dateOrder),
         sender: body.sender,
-        prefix: text.slice(header.lineOffset, header.bodyOffset) + body.label,
+        prefix: text.slice(header.lineOffset, header.bodyOffset + body.labelLength),
         text: body.text,
         startsDay: header.date[dateOrder] !== headers[messageIndex - 1]?.date[dateOrder],
         attachmentEntryName: findAttachment(body.text),
@@ -100,10 +100,10 @@ export async function parseChatExport(
     return { status: 'tooManyMessages' };
   }
 
-  const candidateHeaders = removeDifferentlyPaddedHeaders(scannedHeaders);
-  const decision = decideDateOrder([...new Set(candidateHeaders.map(header => header.date))]);
+  const ownDates = listOwnDates(scannedHeaders);
+  const decision = decideDateOrder(ownDates);
   const buildResult = (dateOrder: DateOrder, ambiguousDate: AmbiguousDate | null): ParsedChat => {
-    const headers = removePastedHeaders(text, candidateHeaders, dateOrder);
+    const headers = removePastedHeaders(text, scannedHeaders, { ownDates, dateOrder });
     return {
       status: 'parsed',
       preamble: text.slice(0, headers[0].lineOffset).replaceAll('\r', '').trim(),

@@ -1,0 +1,36 @@
+import { createCaseFixture } from '../../test/fixtures/appFixture';
+import { importChat } from '../../test/fixtures/chatFixture';
+import { searchChat } from './chatSearchRepository';
+
+const MESSAGES = ['At the école', '明天去学校接孩子', 'Fine 👍', 'NOT the school', 'School is out'];
+
+async function searchMessages(text: string) {
+  const app = await createCaseFixture();
+  const { id } = await importChat(
+    app,
+    MESSAGES.map(message => `2/14/26, 9:00 - Sam: ${message}\n`).join(''),
+  );
+  await importChat(app, '2/14/26, 9:00 - Kim: Another school');
+  const hits = await searchChat(app.database, { evidenceId: id, text, limit: 10 });
+  return hits.map(hit => hit.excerptSegments.map(segment => segment.text).join(''));
+}
+
+test('finds the start of a word in one chat, newest first', async () => {
+  expect(await searchMessages('scho')).toEqual(['School is out', 'NOT the school']);
+});
+
+test('ignores accents', async () => {
+  expect(await searchMessages('ecole')).toEqual(['At the école']);
+});
+
+test('finds a Chinese word inside a sentence', async () => {
+  expect(await searchMessages('学校')).toEqual(['明天去学校接孩子']);
+});
+
+test('finds an emoji', async () => {
+  expect(await searchMessages('👍')).toEqual(['Fine 👍']);
+});
+
+test('treats search operators as text', async () => {
+  expect(await searchMessages('NOT "the')).toEqual(['NOT the school']);
+});
