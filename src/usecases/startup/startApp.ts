@@ -3,6 +3,7 @@ import { failGeneratingReports } from '../../repositories/reportRepository';
 import { AppDependencies, AppServices } from '../../types/dependencies';
 import { createJobRunner } from '../../utils/jobRunner';
 import { logError } from '../../utils/logger';
+import { deleteStagingDirectories } from '../backup/staging';
 import { recoverImports } from '../evidence/recoverImports';
 import { finishPendingDeletions } from '../files/finishPendingDeletions';
 import { recoverRecordings } from '../recordings/recoverRecordings';
@@ -10,6 +11,10 @@ import { openAppDatabase } from './openAppDatabase';
 
 /** Opens the database and completes the work that the previous run left unfinished. */
 export async function startApp(services: AppServices): Promise<AppDependencies> {
+  // Staged backup files are unencrypted, so they are removed even when the database fails to open.
+  await runRecoveryStep('deleteStagingDirectories', () =>
+    deleteStagingDirectories(services.fileStore),
+  );
   const database = await openAppDatabase(services);
   const dependencies = { ...services, database, jobRunner: createJobRunner(services.keepAwake) };
 
