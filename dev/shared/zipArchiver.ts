@@ -17,7 +17,9 @@ function isContainedPath(entryName: string): boolean {
 export function createZipArchiver(fileSystem: ZipFileSystem): Archiver {
   async function readEntries(archivePath: string): Promise<Entry[]> {
     const reader = new BlobReader(await fileSystem.readFile(archivePath));
-    return new ZipReader(reader, { useWebWorkers: false }).getEntries();
+    // The phone's library lists an entry such as `../x` and refuses only to extract it.
+    const options = { filenameValidation: 'tolerant', useWebWorkers: false } as const;
+    return new ZipReader(reader, options).getEntries();
   }
 
   /** Closes the file after a failure too, because the browser cannot delete an open file. */
