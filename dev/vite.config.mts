@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { createPrintPlugin } from './server/printPlugin.mts';
+import { createSqliteAssetsPlugin } from './server/sqliteAssetsPlugin.mts';
 import { createWorkletsPlugin } from './server/workletsPlugin.mts';
 
 // The UI libraries ship their own web builds as `.web.js` files.
@@ -12,7 +13,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: fileURLToPath(new URL('.', import.meta.url)),
     cacheDir: '../build/vite',
-    plugins: [createWorkletsPlugin(), react(), createPrintPlugin()],
+    plugins: [createWorkletsPlugin(), react(), createPrintPlugin(), createSqliteAssetsPlugin()],
     define,
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: {
