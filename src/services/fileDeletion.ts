@@ -19,6 +19,15 @@ export async function deletePath(path: string): Promise<void> {
   }
 }
 
+/** Attempts every path before it rejects with the first failure. */
+export async function deletePaths(paths: string[]): Promise<void> {
+  const results = await Promise.allSettled(paths.map(deletePath));
+  const failure = results.find(result => result.status === 'rejected');
+  if (failure) {
+    throw failure.reason;
+  }
+}
+
 /** Lists the files and directories that the temporary directories hold for the app. */
 export async function listTemporaryPaths(): Promise<string[]> {
   const directories = getTemporaryDirectories();

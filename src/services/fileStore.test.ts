@@ -140,6 +140,16 @@ describe('clearCaches', () => {
     expect(await fileStore.listDirectory(fileStore.cacheDirectory)).toEqual([]);
   });
 
+  test('deletes the other copies when one cannot be deleted', async () => {
+    const { fileStore } = await createFixture('ios');
+    const copyPath = device.writeSandboxFile(`${device.TemporaryDirectoryPath}report.pdf`);
+    device.unlink.mockRejectedValueOnce(new Error('permission denied'));
+
+    await expect(fileStore.clearCaches()).rejects.toThrow('permission denied');
+
+    expect(existsSync(copyPath)).toBe(false);
+  });
+
   test('keeps the cache database that iOS has open', async () => {
     const { fileStore } = await createFixture('ios');
     const path = device.writeSandboxFile(`${device.CachesDirectoryPath}/app.daybinder/Cache.db`);

@@ -13,7 +13,7 @@ import {
 import { DirectoryEntry, FileStore } from '../types/services/storage';
 import { getDataDirectory } from './deviceDirectories';
 import { appendBytes, readBytes, writeBytes } from './fileBytes';
-import { deletePath, listTemporaryPaths } from './fileDeletion';
+import { deletePath, deletePaths, listTemporaryPaths } from './fileDeletion';
 import { toFileUrl } from './fileUrls';
 import { IncomingFiles } from './incomingFiles';
 
@@ -61,12 +61,11 @@ export function createFileStore(incomingFiles: IncomingFiles): FileStore {
       const pendingPaths = (await incomingFiles.listPendingFiles()).map(({ uri }) =>
         uri.normalize(),
       );
-      for (const path of paths) {
-        if (!pendingPaths.includes(path.normalize())) {
-          await deletePath(path);
-        }
+      try {
+        await deletePaths(paths.filter(path => !pendingPaths.includes(path.normalize())));
+      } finally {
+        await mkdir(cacheDirectory);
       }
-      await mkdir(cacheDirectory);
     },
   };
 }
