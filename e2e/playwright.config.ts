@@ -4,7 +4,7 @@ import { getChromiumLaunchOptions } from '../dev/node/chromium';
 
 const PROJECT_DIRECTORY = join(__dirname, '..');
 const DEFAULT_PORT = '5183';
-const port = process.env.PREVIEW_PORT ?? DEFAULT_PORT;
+export const port = process.env.PREVIEW_PORT ?? DEFAULT_PORT;
 const baseURL = `http://127.0.0.1:${port}`;
 
 export default defineConfig({

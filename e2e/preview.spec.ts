@@ -106,5 +106,5 @@ test('resets to a fresh install from the panel beside the phone frame', async ({
   await page.getByText('Reset to a fresh install').click();
   await getButton(page, 'Erase everything in this preview').click();
 
-  await expect(app.getByText('Create your first case')).toBeVisible();
+  await expect(app.getByText('I understand')).toBeVisible();
 });

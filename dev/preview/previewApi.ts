@@ -10,7 +10,6 @@ import { applyTextSize, startTextSizeEmulation } from './textSize';
 export interface PreviewApi {
   setDeviceSettings(changes: Partial<DeviceSettings>): void;
   setLifecycleState(state: LifecycleState): void;
-  pressBackButton(): void;
   enrollNewBiometric(): void;
   sendIncomingFiles(files: File[]): void;
   injectFault(fault: Fault): void;
@@ -31,7 +30,6 @@ export function installPreviewApi(lifecycle: FakeLifecycle): void {
       applyTextSize();
     },
     setLifecycleState: lifecycle.emitState,
-    pressBackButton: lifecycle.pressBackButton,
     enrollNewBiometric: invalidateBiometricCredential,
     sendIncomingFiles,
     injectFault,

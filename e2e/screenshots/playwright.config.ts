@@ -1,4 +1,15 @@
 import { defineConfig } from '@playwright/test';
-import testConfig from '../playwright.config';
+import testConfig, { port } from '../playwright.config';
 
-export default defineConfig(testConfig, { testMatch: '*.screens.ts', timeout: 900_000 });
+const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel error';
+
+export default defineConfig({
+  ...testConfig,
+  testMatch: '*.screens.ts',
+  timeout: 900_000,
+  webServer: {
+    ...testConfig.webServer,
+    // Each capture renders its screen six times, which is faster in the production build.
+    command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS} --port ${port}`,
+  },
+});

@@ -1,7 +1,7 @@
 import { PDFPageProxy } from 'pdfjs-dist';
 import { CSSProperties, ReactElement, useEffect, useRef, useState } from 'react';
 
-const PIXELS_PER_POINT = 3;
+const PIXEL_RATIO = Math.max(2, window.devicePixelRatio);
 
 /** Has a canvas only near the viewport, so that a long document uses little memory. */
 export function PdfjsPage({ page }: { page: PDFPageProxy }): ReactElement {
@@ -28,7 +28,7 @@ export function PdfjsPage({ page }: { page: PDFPageProxy }): ReactElement {
     if (canvas === null) {
       return;
     }
-    const viewport = page.getViewport({ scale: (canvas.clientWidth * PIXELS_PER_POINT) / width });
+    const viewport = page.getViewport({ scale: (canvas.clientWidth * PIXEL_RATIO) / width });
     canvas.width = viewport.width;
     canvas.height = viewport.height;
     const renderTask = page.render({ canvas, viewport });
