@@ -34,6 +34,9 @@ test('evidence browsing', async ({ page }) => {
   await captureScreen(page, 'evidence-no-matches');
   await getButton(page, 'Add evidence').click();
   await captureScreen(page, 'evidence-add-sheet');
+  await getButton(page, /^Paste text/).click();
+  await getButton(page, 'Save text').click();
+  await captureScreen(page, 'evidence-paste-text');
 });
 
 test('evidence viewer kinds', async ({ page }) => {

@@ -4,7 +4,9 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { ImportBatch, selectWaitingBatch } from '../../store/importSlice';
 import { answerDuplicates, closeBatch } from '../../store/importThunks';
 import { showToast } from '../../store/toastSlice';
+import { canRetryImport } from '../../usecases/evidence/importBatch';
 import { BatchSummaryDialog } from './import/BatchSummaryDialog';
+import { CameraFailureDialog } from './import/CameraFailureDialog';
 import { DuplicateDialog } from './import/DuplicateDialog';
 import { IncomingFilesSheet } from './import/IncomingFilesSheet';
 import { PermissionDialog } from './import/PermissionDialog';
@@ -41,6 +43,9 @@ export function ImportHost(): ReactNode {
         onAnswer={answer => dispatch(answerDuplicates(batch, answer))}
       />
     );
+  }
+  if (batch.isCameraPhoto && batch.failures.some(canRetryImport)) {
+    return <CameraFailureDialog batch={batch} />;
   }
   return needsSummary(batch) ? (
     <BatchSummaryDialog key={batch.id} batch={batch} />

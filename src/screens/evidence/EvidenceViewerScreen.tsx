@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { EvidenceContent } from '../../components/evidence/viewer/EvidenceContent';
 import { EvidenceGallery } from '../../components/evidence/viewer/EvidenceGallery';
 import { EvidenceSummary } from '../../components/evidence/viewer/EvidenceSummary';
@@ -21,6 +21,8 @@ import { EvidenceItem } from '../../types/evidence';
 import { ScreenProps } from '../../types/routes';
 import { opensAsConversation } from '../../utils/chatStatus';
 import { buildEventPrefill } from '../../utils/evidenceItems';
+
+const PHOTO_ASPECT_RATIO = 4 / 3;
 
 export function EvidenceViewerScreen(screenProps: ScreenProps<'EvidenceViewer'>): ReactNode {
   const { evidenceId, query } = screenProps.route.params;
@@ -46,6 +48,8 @@ interface EvidenceViewerProps extends ScreenProps<'EvidenceViewer'> {
 
 function EvidenceViewer({ route, navigation, item, evidenceIds }: EvidenceViewerProps): ReactNode {
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const collapsedHeight = Math.min(width / PHOTO_ASPECT_RATIO, height / 2);
   const { passageIndex } = route.params;
   const [isExpanded, setIsExpanded] = useState(passageIndex !== undefined);
   const isFileMissing = useCheckFileExistsQuery(item.fileUri).currentData === false;
@@ -67,7 +71,7 @@ function EvidenceViewer({ route, navigation, item, evidenceIds }: EvidenceViewer
   return (
     <Screen>
       <ViewerHeader item={item} onDeleted={exitDeletedItem} />
-      <View style={[styles.content, isExpanded ? styles.expanded : styles.collapsed]}>
+      <View style={[styles.content, isExpanded ? styles.expanded : { height: collapsedHeight }]}>
         {item.reportImageUri === null ? (
           <EvidenceContent
             key={item.id}
@@ -106,10 +110,7 @@ function EvidenceViewer({ route, navigation, item, evidenceIds }: EvidenceViewer
 const useStyles = createThemedStyles(({ colors }) => ({
   content: {
     overflow: 'hidden',
-    borderTopWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,
   },
-  collapsed: { height: '36%', minHeight: 220 },
   expanded: { flex: 1 },
 }));

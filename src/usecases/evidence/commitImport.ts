@@ -25,7 +25,7 @@ interface CommitOptions {
   signal?: AbortSignal;
 }
 
-interface CopiedImport {
+export interface CopiedImport {
   pending: PendingImport;
   fileUri: string;
 }

@@ -6,12 +6,13 @@ import {
 import { AppDependencies } from '../../types/dependencies';
 import { PendingImport } from '../../types/evidenceImport';
 import { getErrorCode } from '../../utils/errors';
+import { logError } from '../../utils/logger';
 import { assertFreeSpace } from '../files/assertFreeSpace';
-import { commitImport } from './commitImport';
+import { commitImport, CopiedImport } from './commitImport';
 import { copyOriginal, findCopiedOriginal } from './copyOriginal';
 import { deleteImportFiles, discardImport } from './discardImport';
 
-/** Resolves null when the system has removed the camera's temporary file. */
+/** Resolves null for another source, and when the system has removed the camera's file. */
 async function copyCameraPhoto(
   dependencies: AppDependencies,
   pending: PendingImport,
@@ -22,6 +23,7 @@ async function copyCameraPhoto(
   }
   const photo = { uri: pending.cameraUri, fileName: null, sizeBytes: null };
   await deleteImportFiles(dependencies, pending);
+  await assertFreeSpace(fileStore, 0);
   try {
     return await copyOriginal(fileStore, pending, path => pickers.copyPickedFile(photo, path));
   } catch (error) {
@@ -32,26 +34,35 @@ async function copyCameraPhoto(
   }
 }
 
+async function commitRecoveredCopy(
+  dependencies: AppDependencies,
+  copiedImport: CopiedImport,
+): Promise<void> {
+  await assertFreeSpace(dependencies.fileStore, 0);
+  await incrementRecoveryCount(dependencies.database, copiedImport.pending.id);
+  await commitImport(dependencies, copiedImport);
+}
+
 async function recoverImport(dependencies: AppDependencies, pending: PendingImport): Promise<void> {
   const { database, fileStore } = dependencies;
-  const copiedUri = await findCopiedOriginal(fileStore, pending);
-  const hasSource = copiedUri !== null || pending.cameraUri !== null;
-  if (!hasSource || (await isCaseDeleted(database, pending.caseId))) {
+  if (await isCaseDeleted(database, pending.caseId)) {
     return discardImport(dependencies, pending);
   }
-
-  await assertFreeSpace(fileStore, 0);
-  const fileUri = copiedUri ?? (await copyCameraPhoto(dependencies, pending));
+  const fileUri =
+    (await findCopiedOriginal(fileStore, pending)) ??
+    (await copyCameraPhoto(dependencies, pending));
   if (fileUri === null) {
     return discardImport(dependencies, pending);
   }
-  await incrementRecoveryCount(database, pending.id);
-  await commitImport(dependencies, { pending, fileUri });
+  // After a failure the copy stays pending. It no longer needs the caches, so they can be cleared.
+  await commitRecoveredCopy(dependencies, { pending, fileUri }).catch(error =>
+    logError('commitRecoveredCopy', error),
+  );
 }
 
 /**
- * Finishes the import that a kill interrupted: a whole copy or a camera photo becomes evidence,
- * and a partial copy is removed. After a rejection, the import stays pending for the next launch.
+ * Finishes the imports that a kill interrupted: a whole copy or a camera photo becomes evidence,
+ * and a partial copy is removed. Rejects while a cache may still hold the only copy of a photo.
  */
 export async function recoverImports(dependencies: AppDependencies): Promise<void> {
   for (const pending of await listPendingImports(dependencies.database)) {

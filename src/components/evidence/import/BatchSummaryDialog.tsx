@@ -47,11 +47,7 @@ export function BatchSummaryDialog({ batch }: { batch: ImportBatch }): ReactNode
       onClose={closeSummary}
       actions={
         <>
-          <Button
-            label={batch.isCameraPhoto ? 'Discard photo' : 'Done'}
-            variant={batch.isCameraPhoto ? 'danger' : 'primary'}
-            onPress={closeSummary}
-          />
+          <Button label="Done" onPress={closeSummary} />
           {failures.some(canRetryImport) && (
             <Button
               label={stoppedCount > 0 ? 'Continue import' : 'Try again'}

@@ -35,6 +35,7 @@ export function EvidenceCard({ item, isSelected, ...handlers }: EvidenceCellProp
   return (
     <Touchable
       {...handlers}
+      testID="evidence-row"
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       aria-label={[item.title, number, label, dateText].join(', ')}
@@ -90,6 +91,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selectedCard: { borderColor: colors.primary, boxShadow: `0 0 0 1.5px ${colors.primary}` },
   cover: {
     height: COVER_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
     backgroundColor: colors.surfaceMuted,

@@ -14,6 +14,7 @@ export function EvidenceRow({ item, isSelected, ...handlers }: EvidenceCellProps
     <RowGroup>
       <CaseItemRow
         {...handlers}
+        testID="evidence-row"
         item={toCaseItem(item)}
         subtitle={joinDetails(
           formatEvidenceNumber(item.number),

@@ -1,5 +1,5 @@
 import { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../../theme/metrics';
 import { EvidenceKind } from '../../../types/evidence';
 import { AudioPlayer } from '../../audio/AudioPlayer';
@@ -29,10 +29,10 @@ export function FilePreview({ kind, path, fileName }: FilePreviewProps): ReactNo
       return <PdfPreview path={path} />;
     case 'audio':
       return (
-        <View style={styles.audio}>
+        <ScrollView bounces={false} contentContainerStyle={styles.audio}>
           <Icon name="waveform" size={64} color="primary" />
           <AudioPlayer key={path} path={path} />
-        </View>
+        </ScrollView>
       );
     case 'text':
       return <TextFilePreview key={path} path={path} />;
@@ -42,5 +42,10 @@ export function FilePreview({ kind, path, fileName }: FilePreviewProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  audio: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xl },
+  audio: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+  },
 });

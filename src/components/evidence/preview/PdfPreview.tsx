@@ -1,6 +1,7 @@
 import { ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useServices } from '../../../context/ServicesContext';
+import { useTheme } from '../../../context/ThemeContext';
 import { spacing } from '../../../theme/metrics';
 import { formatInteger } from '../../../utils/format';
 import { Badge } from '../../ui/Badge';
@@ -24,6 +25,7 @@ export function PdfPreview(props: PdfPreviewProps): ReactNode {
 
 function PdfDocument({ path, numbering }: PdfPreviewProps): ReactNode {
   const { fileStore, views } = useServices();
+  const { colors } = useTheme();
   const showPrompt = usePrompt();
   const [password, setPassword] = useState<string>();
   const [failure, setFailure] = useState<'passwordRequired' | 'unreadable' | null>(null);
@@ -64,7 +66,9 @@ function PdfDocument({ path, numbering }: PdfPreviewProps): ReactNode {
         onPageChange={setPageNumber}
         onError={setFailure}
       />
-      {pageCount > 0 && (
+      {pageCount === 0 ? (
+        <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.spinner} />
+      ) : (
         <View style={styles.pageLabel}>
           <Badge
             tone="overlay"
@@ -78,5 +82,6 @@ function PdfDocument({ path, numbering }: PdfPreviewProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  spinner: { position: 'absolute', inset: 0 },
   pageLabel: { position: 'absolute', top: spacing.md, right: spacing.md, pointerEvents: 'none' },
 });

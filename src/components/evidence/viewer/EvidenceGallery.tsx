@@ -10,6 +10,7 @@ import { MAX_ZOOM_SCALE, ZOOMABLE_IMAGE_PROPS } from '../preview/ImagePreview';
 import { MeasuredView, Size } from '../preview/MeasuredView';
 
 interface EvidenceGalleryProps {
+  /** Read when the gallery mounts. Give it a new key for a different list. */
   evidenceIds: string[];
   index: number;
   onIndexChange(index: number): void;
@@ -24,17 +25,19 @@ export function EvidenceGallery({
   onTap,
 }: EvidenceGalleryProps): ReactNode {
   const galleryRef = useRef<GalleryRefType>(null);
-  const swipedIndex = useRef(index);
+  // Gallery keeps its first onIndexChange callback, in which `index` would be stale.
+  const shownIndex = useRef(index);
 
   useEffect(() => {
-    if (index !== swipedIndex.current) {
+    if (index !== shownIndex.current) {
+      shownIndex.current = index;
       galleryRef.current?.setIndex(index);
     }
   }, [index]);
 
   function handleIndexChange(galleryIndex: number): void {
-    swipedIndex.current = galleryIndex;
-    if (galleryIndex !== index) {
+    if (galleryIndex !== shownIndex.current) {
+      shownIndex.current = galleryIndex;
       onIndexChange(galleryIndex);
     }
   }
