@@ -9,9 +9,11 @@ import { insertCase } from '../../repositories/caseRepository';
 import { countEvidence } from '../../repositories/evidenceListRepository';
 import { AppError } from '../../utils/errors';
 
+const otherCase = buildCase({ title: 'House sale' });
 let app: EvidenceFixture;
 beforeEach(async () => {
   app = await createCaseFixture();
+  await insertCase(app.database, otherCase);
   jest.spyOn(app.pickers, 'takePhoto');
   await renderCaseSection(app, 'Evidence');
 });
@@ -98,9 +100,6 @@ test('denied camera access links to the system settings', async () => {
 });
 
 test('a file from another app is added to the chosen case', async () => {
-  const otherCase = buildCase({ title: 'House sale' });
-  await insertCase(app.database, otherCase);
-
   app.pickers.emitIncomingFiles([writePickedFile(app, 'Offer.pdf')]);
   await pressControl('House sale');
 
