@@ -83,6 +83,6 @@ test('recordings list', async ({ page }) => {
   await captureScreen(page, 'recordings-playing');
 
   await getVisibleText(page, /^R-1 · \d/).click();
-  await getVisibleText(page, 'SHA-256').waitFor();
+  await getButton(page, 'Add to timeline').waitFor();
   await captureScreen(page, 'recording-detail');
 });

@@ -1,6 +1,5 @@
 import { AudioPlayer, PlaybackListener } from '../types/services/audio';
 import { createTaskQueue } from '../utils/async';
-import { logError } from '../utils/logger';
 import { AppThunk } from './createStore';
 import { endTrack, selectLoadedPath, selectTrack, updateTrack } from './playbackSlice';
 
@@ -9,13 +8,9 @@ const enqueueCommand = createTaskQueue();
 
 function sendCommand(path: string, command: (player: AudioPlayer) => Promise<void>): AppThunk {
   return (dispatch, _getState, { audioPlayer }) =>
-    enqueueCommand(async () => {
-      try {
-        await command(audioPlayer);
-      } catch {
-        dispatch(updateTrack({ path, status: 'failed' }));
-        await audioPlayer.stopPlayback().catch(error => logError('stopPlayback', error));
-      }
+    enqueueCommand(() => command(audioPlayer)).catch(() => {
+      dispatch(stopAudio(path));
+      dispatch(updateTrack({ path, status: 'failed' }));
     });
 }
 
@@ -30,7 +25,11 @@ function startAudio(path: string, startPositionMs: number): AppThunk {
           dispatch(updateTrack({ path, positionMs, durationMs }));
         }
       },
-      onEnd: () => dispatch(endTrack(path)),
+      onEnd() {
+        // A resume or seek that was sent just before the end would otherwise play on.
+        dispatch(stopAudio(path));
+        dispatch(endTrack(path));
+      },
     };
     return dispatch(
       sendCommand(path, async player => {

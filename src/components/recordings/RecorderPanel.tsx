@@ -11,6 +11,7 @@ import { LegalReminderBanner } from './LegalReminderBanner';
 import { LevelMeter } from './LevelMeter';
 import { RecorderControls } from './RecorderControls';
 import { RecorderTimer } from './RecorderTimer';
+import { RecordingExitGuard } from './RecordingExitGuard';
 
 interface RecorderPanelProps {
   caseId: string;
@@ -47,6 +48,7 @@ export function RecorderPanel({ caseId, canRecord }: RecorderPanelProps): ReactN
       <View style={[styles.controls, { paddingBottom }]}>
         <RecorderControls caseId={caseId} status={status} canRecord={canRecord} />
       </View>
+      {status !== 'idle' && <RecordingExitGuard isSaving={status === 'saving'} />}
     </>
   );
 }

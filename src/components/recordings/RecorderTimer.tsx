@@ -1,5 +1,6 @@
 import { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { RecorderStatus } from '../../store/recorderSlice';
 import { formatDuration } from '../../utils/format';
@@ -19,6 +20,8 @@ export function RecorderTimer({ status }: { status: RecorderStatus }): ReactNode
   // Selecting the text instead of the number renders once a second.
   const elapsedText = useAppSelector(state => formatDuration(state.recorder.elapsedMs));
   const isRecording = status === 'recording';
+  useAnnouncement(isRecording || status === 'paused' ? STATUS_LABELS[status] : undefined);
+
   return (
     <View accessible role="timer" style={styles.timer}>
       <Row>

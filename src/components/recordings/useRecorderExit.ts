@@ -1,32 +1,15 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { resetRecorder } from '../../store/recorderSlice';
-import { stopRecording } from '../../store/recorderThunks';
 import { showToast } from '../../store/toastSlice';
 import { formatRecordingNumber } from '../../utils/format';
-import { useConfirm } from '../ui/useConfirm';
 
-const STOP_CONFIRMATION = {
-  title: 'Stop recording?',
-  message: 'What you have recorded so far will be saved.',
-  confirmLabel: 'Stop and save',
-  cancelLabel: 'Keep recording',
-};
-
-/** Asks before the recorder is left during a recording, and leaves it after a regular stop. */
+/** Leaves the recorder after a stop by the user, and clears its state whenever it is left. */
 export function useRecorderExit(): void {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const confirmAction = useConfirm();
-  const status = useAppSelector(state => state.recorder.status);
   const savedOutcome = useAppSelector(state => state.recorder.savedOutcome);
-
-  usePreventRemove(status !== 'idle', async () => {
-    if (status !== 'saving' && (await confirmAction(STOP_CONFIRMATION))) {
-      dispatch(stopRecording());
-    }
-  });
 
   useEffect(() => {
     if (savedOutcome?.stopReason === 'user') {

@@ -104,6 +104,17 @@ test('saves the recording when the user confirms leaving', async () => {
   expect(await screen.findByTestId('recording-row')).toHaveTextContent(/R-1 · 0:03/);
 });
 
+test('withdraws the question about leaving when the recording is interrupted', async () => {
+  const app = await renderRunningRecorder();
+  await pressControl('Close');
+  await screen.findByText('Stop recording?');
+
+  app.audioRecorder.captureAudio(5000, -160);
+
+  await screen.findByText('Recording interrupted');
+  expect(screen.queryByText('Stop recording?')).not.toBeOnTheScreen();
+});
+
 test('starts one recording on a double tap', async () => {
   const app = await createCaseFixture();
   const startRecording = jest.spyOn(app.audioRecorder, 'startRecording');
