@@ -1,40 +1,23 @@
-import { ReactNode } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles } from '../../context/ThemeContext';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { radii, spacing } from '../../theme/metrics';
-import { AppText } from '../ui/AppText';
-import { Icon, IconName } from '../ui/Icon';
+import { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StepHeading } from '../backup/StepHeading';
 import { ScreenBody } from '../ui/ScreenBody';
 import { ScreenFooter } from '../ui/ScreenFooter';
 import { LegalReminderBanner } from './LegalReminderBanner';
 
-interface RecorderNoticeProps {
-  icon: IconName;
-  title: string;
-  message: string;
+interface RecorderNoticeProps extends ComponentProps<typeof StepHeading> {
   /** Buttons. */
   children: ReactNode;
 }
 
 /** Replaces the recorder's controls, below the legal reminder. */
-export function RecorderNotice({ icon, title, message, children }: RecorderNoticeProps): ReactNode {
-  const styles = useStyles();
-  useAnnouncement(`${title}. ${message}`);
+export function RecorderNotice({ children, ...headingProps }: RecorderNoticeProps): ReactNode {
   return (
     <>
       <ScreenBody>
         <LegalReminderBanner />
         <View style={styles.notice}>
-          <View style={styles.iconCircle}>
-            <Icon name={icon} size={40} color="primary" />
-          </View>
-          <AppText role="heading" variant="title" align="center">
-            {title}
-          </AppText>
-          <AppText color="textSecondary" align="center">
-            {message}
-          </AppText>
+          <StepHeading {...headingProps} />
         </View>
       </ScreenBody>
       <ScreenFooter>{children}</ScreenFooter>
@@ -42,13 +25,6 @@ export function RecorderNotice({ icon, title, message, children }: RecorderNotic
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  notice: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
-  iconCircle: {
-    alignSelf: 'center',
-    marginBottom: spacing.sm,
-    padding: spacing.lg,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primarySoft,
-  },
-}));
+const styles = StyleSheet.create({
+  notice: { flexGrow: 1, justifyContent: 'center' },
+});
