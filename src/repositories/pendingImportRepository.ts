@@ -1,5 +1,5 @@
 import { createJsonColumn } from '../database/columns';
-import { insertRow, selectNumber, selectRows } from '../database/statements';
+import { insertRow, selectNumber, selectRows, updateRow } from '../database/statements';
 import { SqlExecutor } from '../types/database';
 import { evidenceItemSchema } from '../types/evidence';
 import { PendingImport, pendingImportSchema } from '../types/evidenceImport';
@@ -16,14 +16,12 @@ export async function removePendingImport(executor: SqlExecutor, importId: strin
   await executor.execute('DELETE FROM pending_imports WHERE id = ?', [importId]);
 }
 
-export async function incrementRecoveryCount(
+export function setRecoveryCount(
   executor: SqlExecutor,
   importId: string,
+  recoveryCount: number,
 ): Promise<void> {
-  await executor.execute(
-    'UPDATE pending_imports SET recovery_count = recovery_count + 1 WHERE id = ?',
-    [importId],
-  );
+  return updateRow(executor, 'pending_imports', importId, { recoveryCount });
 }
 
 export function listPendingImports(executor: SqlExecutor): Promise<PendingImport[]> {

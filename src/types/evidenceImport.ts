@@ -30,6 +30,7 @@ export const pendingImportSchema = z.object({
   cameraUri: z.string().nullable(),
   fileName: z.string().nullable(),
   startedAt: timestampSchema,
+  /** The number of recoveries that were killed too. */
   recoveryCount: z.number(),
 });
 export type PendingImport = z.infer<typeof pendingImportSchema> & {

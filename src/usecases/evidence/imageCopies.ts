@@ -19,6 +19,10 @@ interface ImageFormat {
 const REPORT_IMAGE: ImageFormat = { fileName: 'report.jpg', maxWidth: 1200, quality: 82 };
 const THUMBNAIL: ImageFormat = { fileName: 'thumbnail.jpg', maxWidth: 480, quality: 72 };
 
+function getSiblingUri(fileUri: string, fileName: string): string {
+  return fileUri.replace(/[^/]+$/, fileName);
+}
+
 /** Resolves null for a source that cannot be decoded, and rejects when storage is the cause. */
 async function awaitDecodedImage(
   fileStore: FileStore,
@@ -42,10 +46,8 @@ async function saveResizedImage(
   if (image === null) {
     return null;
   }
-  const fileUri = originalUri.replace(/[^/]+$/, fileName);
+  const fileUri = getSiblingUri(originalUri, fileName);
   const path = resolveDataPath(fileStore, fileUri);
-  // An interrupted import can have left this file.
-  await fileStore.deletePath(path);
   await fileStore.movePath(image.path, path);
   return { ...image, path, fileUri };
 }
@@ -95,5 +97,11 @@ export async function createVideoThumbnail(
     return { thumbnailUri: thumbnail?.fileUri ?? null };
   } finally {
     await fileStore.deletePath(frame.path);
+  }
+}
+
+export async function deleteImageCopies(fileStore: FileStore, originalUri: string): Promise<void> {
+  for (const { fileName } of [REPORT_IMAGE, THUMBNAIL]) {
+    await fileStore.deletePath(resolveDataPath(fileStore, getSiblingUri(originalUri, fileName)));
   }
 }

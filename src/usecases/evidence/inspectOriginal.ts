@@ -9,6 +9,9 @@ import { resolveDataPath } from '../../utils/paths';
 import { detectChatExport } from '../chat/detectChatExport';
 import { createDerivedData, DerivedData, NO_DERIVED_DATA } from './createDerivedData';
 
+// The first kill can be the user closing a slow launch.
+const MAX_KILLED_RECOVERY_COUNT = 2;
+
 interface Inspection {
   original: Pick<EvidenceItem, 'kind' | 'mimeType' | 'fileUri' | 'sizeBytes' | 'chatStatus'>;
   derivedData: DerivedData;
@@ -35,8 +38,8 @@ export async function inspectOriginal(
   const { kind, mimeType, extension } = getFileTypeByName(fileUri);
   const sizeBytes = await dependencies.fileStore.getFileSize(path);
   const file = { kind, mimeType, fileUri, sizeBytes, chatStatus: null };
-  if (recoveryCount > 0) {
-    // A file that crashed a decoder in an earlier recovery would crash it at every launch.
+  if (recoveryCount >= MAX_KILLED_RECOVERY_COUNT) {
+    // A file that crashes a decoder would otherwise do so at every launch.
     return { original: file, derivedData: NO_DERIVED_DATA, warningCode: null };
   }
 

@@ -11,9 +11,9 @@ import { listFilesRecursively } from '../../../test/fixtures/testFiles';
 import { listEvidence } from '../../repositories/evidenceListRepository';
 import { getEvidence } from '../../repositories/evidenceRepository';
 import {
-  incrementRecoveryCount,
   insertPendingImport,
   listPendingImports,
+  setRecoveryCount,
 } from '../../repositories/pendingImportRepository';
 import { Database } from '../../types/database';
 import { AppDependencies } from '../../types/dependencies';
@@ -152,14 +152,26 @@ test('a whole copy becomes evidence with its name and date', async () => {
   });
 });
 
-test('a file whose recovery was killed too is kept without decoding it again', async () => {
+test('a file whose recovery was killed twice is kept without decoding it again', async () => {
   const app = await createCaseFixture();
   const evidenceId = await killAfterCopy(app);
-  await incrementRecoveryCount(app.database, evidenceId);
+  await setRecoveryCount(app.database, evidenceId, 2);
 
   const { database } = await restartApp(app);
 
   expect((await getEvidence(database, evidenceId)).thumbnailUri).toBeNull();
+});
+
+test('failed recoveries do not cost a photo its thumbnail', async () => {
+  const app = await createCaseFixture();
+  const evidenceId = await killAfterCopy(app);
+  const hashFile = jest.spyOn(app.fileStore, 'hashFile').mockRejectedValue(new Error('EIO'));
+  const failedApp = await restartApp(await restartApp(app));
+  hashFile.mockRestore();
+
+  const { database } = await restartApp(failedApp);
+
+  expect((await getEvidence(database, evidenceId)).thumbnailUri).not.toBeNull();
 });
 
 test('a whole copy is removed when its case is gone', async () => {

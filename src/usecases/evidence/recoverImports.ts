@@ -1,7 +1,7 @@
 import {
-  incrementRecoveryCount,
   isCaseDeleted,
   listPendingImports,
+  setRecoveryCount,
 } from '../../repositories/pendingImportRepository';
 import { AppDependencies } from '../../types/dependencies';
 import { PendingImport } from '../../types/evidenceImport';
@@ -11,6 +11,7 @@ import { assertFreeSpace } from '../files/assertFreeSpace';
 import { commitImport, CopiedImport } from './commitImport';
 import { copyOriginal, findCopiedOriginal } from './copyOriginal';
 import { deleteImportFiles, discardImport } from './discardImport';
+import { deleteImageCopies } from './imageCopies';
 
 /** Resolves null for another source, and when the system has removed the camera's file. */
 async function copyCameraPhoto(
@@ -38,9 +39,17 @@ async function commitRecoveredCopy(
   dependencies: AppDependencies,
   copiedImport: CopiedImport,
 ): Promise<void> {
-  await assertFreeSpace(dependencies.fileStore, 0);
-  await incrementRecoveryCount(dependencies.database, copiedImport.pending.id);
-  await commitImport(dependencies, copiedImport);
+  const { database, fileStore } = dependencies;
+  const { id, recoveryCount } = copiedImport.pending;
+  await deleteImageCopies(fileStore, copiedImport.fileUri);
+  await setRecoveryCount(database, id, recoveryCount + 1);
+  try {
+    await commitImport(dependencies, copiedImport);
+  } catch (error) {
+    // Only a kill leaves the count raised.
+    await setRecoveryCount(database, id, recoveryCount);
+    throw error;
+  }
 }
 
 async function recoverImport(dependencies: AppDependencies, pending: PendingImport): Promise<void> {
