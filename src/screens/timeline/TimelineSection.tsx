@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { ReactNode } from 'react';
+import { UnsavedDraftBanner } from '../../components/forms/UnsavedDraftBanner';
+import { NEW_EVENT_FORM_NAME } from '../../components/timeline/eventFormSchema';
 import { SortToggle } from '../../components/timeline/SortToggle';
 import { TimelineFilterBar } from '../../components/timeline/TimelineFilterBar';
 import { TimelineList } from '../../components/timeline/TimelineList';
-import { UnsavedEventBanner } from '../../components/timeline/UnsavedEventBanner';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { FloatingButton } from '../../components/ui/FloatingButton';
@@ -19,7 +20,12 @@ export function TimelineSection({ caseId }: { caseId: string }): ReactNode {
 
   return (
     <>
-      <UnsavedEventBanner caseId={caseId} />
+      <UnsavedDraftBanner
+        caseId={caseId}
+        formNamePrefix={NEW_EVENT_FORM_NAME}
+        message="You have an unsaved event."
+        onContinue={draftName => navigation.navigate('NewEvent', { caseId, draftName })}
+      />
       <QueryView query={outlineQuery}>
         {outline =>
           outline.unfilteredCount === 0 ? (
