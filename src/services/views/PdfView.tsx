@@ -1,7 +1,9 @@
 import { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { PdfViewProps } from '../../types/services/views';
+
+const FIT_WIDTH = 0;
 
 export function PdfView({
   url,
@@ -17,7 +19,9 @@ export function PdfView({
       source={{ uri: url }}
       password={password}
       style={styles.document}
-      renderActivityIndicator={() => <ActivityIndicator />}
+      fitPolicy={FIT_WIDTH}
+      // The default indicator is a download percentage. The caller shows its own.
+      renderActivityIndicator={() => <View />}
       onLoadComplete={pageCount => onLoad(pageCount)}
       onPageChanged={pageNumber => onPageChange(pageNumber)}
       onError={error =>
