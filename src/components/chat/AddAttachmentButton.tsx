@@ -4,12 +4,14 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import { getEntryFileName } from '../../parsers/chat/archiveEntries';
 import { importChatAttachment } from '../../store/chatThunks';
+import { DuplicateAnswer } from '../../store/importSlice';
 import { showToast } from '../../store/toastSlice';
 import { ChatAttachment } from '../../usecases/chat/getChatAttachment';
 import { formatSentAt } from '../../utils/chatMessages';
 import { formatEvidenceNumber, joinDetails } from '../../utils/format';
+import { DuplicateDialog } from '../evidence/import/DuplicateDialog';
 import { Button } from '../ui/Button';
-import { useConfirm } from '../ui/useConfirm';
+import { usePrompt } from '../ui/OverlayProvider';
 
 interface AddAttachmentButtonProps {
   attachment: ChatAttachment;
@@ -20,7 +22,7 @@ interface AddAttachmentButtonProps {
 export function AddAttachmentButton({ attachment, path }: AddAttachmentButtonProps): ReactNode {
   const { chat, message, entryName } = attachment;
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const showPrompt = usePrompt();
   const showOutcome = useOutcomeToast();
   const [isBusy, setIsBusy] = useState(false);
   const sourceNote = joinDetails(
@@ -39,17 +41,15 @@ export function AddAttachmentButton({ attachment, path }: AddAttachmentButtonPro
         allowDuplicate,
       }),
     );
-    const number = formatEvidenceNumber(item.number);
-    if (status !== 'duplicate') {
+    if (status === 'added') {
+      const number = formatEvidenceNumber(item.number);
       dispatch(showToast({ tone: 'success', message: `Added as ${number}` }));
       return;
     }
-    const isConfirmed = await confirm({
-      title: 'Already added – add again?',
-      message: `This file is already in the case as ${number}.`,
-      confirmLabel: 'Add again',
-    });
-    if (isConfirmed) {
+    const answer = await showPrompt<DuplicateAnswer>(close => (
+      <DuplicateDialog existingId={item.id} onAnswer={close} />
+    ));
+    if (answer?.shouldAdd) {
       await importAttachment(true);
     }
   }

@@ -1,4 +1,4 @@
-import { buildSearchIndexStatements } from './searchIndex';
+import { buildBodyIndexStatements } from './searchIndex';
 
 export const CHAT_SCHEMA = [
   `CREATE TABLE chats (
@@ -22,12 +22,5 @@ export const CHAT_SCHEMA = [
     UNIQUE (evidence_id, message_index)
   )`,
   'CREATE INDEX chat_days ON chat_messages (evidence_id, sent_at) WHERE starts_day = 1',
-  ...buildSearchIndexStatements('chat_messages', ['text']),
-
-  // FTS5's secure-delete rewrites the index for each row, which takes minutes for a long chat.
-  // One merge after the cascade removes the same words, and secure_delete zeroes the freed pages.
-  "INSERT INTO chat_messages_search (chat_messages_search, rank) VALUES ('secure-delete', 0)",
-  `CREATE TRIGGER chat_messages_search_purge AFTER DELETE ON evidence
-    WHEN old.chat_status IS NOT NULL
-    BEGIN INSERT INTO chat_messages_search (chat_messages_search) VALUES ('optimize'); END`,
+  ...buildBodyIndexStatements('chat_messages', 'old.chat_status IS NOT NULL'),
 ];

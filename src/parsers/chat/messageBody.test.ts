@@ -7,7 +7,8 @@ async function parseBody(body: string) {
 
 test.each([
   ['Sam: Pickup: 3:15', 'Sam', 'Pickup: 3:15'],
-  ['Sam: One\n\n  Two: three ', 'Sam', 'One\n\n  Two: three '],
+  ['Sam: One\n\n  Two: three ', 'Sam', 'One\n\n  Two: three'],
+  ['Sam\u00a0Lee:\u00a0Hello', 'Sam Lee', 'Hello'],
   ['Alex:', 'Alex', ''],
   ['Sam:.', 'Sam', '.'],
   ['Sam :): Hello', 'Sam :)', 'Hello'],

@@ -13,6 +13,10 @@ export interface MessageBody {
 const MAX_SENDER_LENGTH = 100;
 const QUOTATION_MARK_PATTERN = /["“”„«»「」]/g;
 
+function isSpace(character: string): boolean {
+  return character === ' ' || character === '\u00a0';
+}
+
 /** True for the text before the colon of `Sam created group "Re: house"`. */
 function hasOpenQuotation(name: string): boolean {
   return (name.match(QUOTATION_MARK_PATTERN)?.length ?? 0) % 2 === 1;
@@ -24,13 +28,9 @@ function parseSender(rawName: string): string | null {
   return name === '' || isNotice ? null : name;
 }
 
-/** Converts line breaks to LF and removes the blank lines at the end. */
+/** Converts line breaks to LF and removes the white space at the end. */
 function normalizeLines(rawBody: string): string {
-  let end = rawBody.trimEnd().length;
-  while (end < rawBody.length && rawBody[end] !== '\n' && rawBody[end] !== '\r') {
-    end += 1;
-  }
-  const body = rawBody.slice(0, end);
+  const body = rawBody.trimEnd();
   return body.includes('\r') ? body.replace(/\r\n?/g, '\n') : body;
 }
 
@@ -45,7 +45,7 @@ export function createBodyParser(knownSenders: Set<string>): (rawBody: string) =
       if (index > MAX_SENDER_LENGTH) {
         break;
       }
-      if (index + 1 === body.length || ' \u00a0\n'.includes(body[index + 1])) {
+      if (isSpace(body[index + 1]) || body[index + 1] === '\n' || index + 1 === body.length) {
         return index;
       }
     }
@@ -56,7 +56,7 @@ export function createBodyParser(knownSenders: Set<string>): (rawBody: string) =
     const body = normalizeLines(rawBody);
     const senderEnd = findSenderEnd(body);
     let sender = senderEnd === -1 ? null : getSender(body.slice(0, senderEnd));
-    let textIndex = sender === null ? 0 : senderEnd + (body[senderEnd + 1] === ' ' ? 2 : 1);
+    let textIndex = sender === null ? 0 : senderEnd + (isSpace(body[senderEnd + 1]) ? 2 : 1);
     if (body[textIndex] === '\u200e') {
       sender = isLabelledNotice(body.slice(textIndex)) ? null : sender;
       textIndex += 1;
