@@ -32,9 +32,14 @@ export function savePin(pin: string): AppThunk {
 
 /** Saves the first PIN, and offers biometrics next where the phone has them. */
 export function setUpLock(pin: string): AppThunk {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
     dispatch(setBiometricOfferOpen(getState().lock.biometricSensor.status === 'available'));
-    return dispatch(savePin(pin));
+    try {
+      await dispatch(savePin(pin));
+    } catch (error) {
+      dispatch(setBiometricOfferOpen(false));
+      throw error;
+    }
   };
 }
 

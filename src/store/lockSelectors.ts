@@ -12,3 +12,7 @@ export function selectIsLocked(state: RootState): boolean {
 export function selectIsCovered(state: RootState): boolean {
   return selectIsLockEnabled(state) && !state.lock.isAppActive;
 }
+
+export function selectAutoLockMs(state: RootState): number {
+  return selectSettings(state).autoLockSeconds * 1000;
+}

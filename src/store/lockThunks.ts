@@ -1,9 +1,10 @@
 import { LifecycleState } from '../types/services/system';
 import { hasTimedOut } from '../usecases/lock/backgroundPeriod';
+import { SYSTEM_UI_ALLOWANCE_MS } from '../usecases/lock/trackSystemUi';
 import { deleteAllData } from '../usecases/settings/deleteAllData';
 import { AppThunk } from './createStore';
 import { refreshBiometricSensor } from './lockCredentialThunks';
-import { selectIsLocked, selectIsLockEnabled } from './lockSelectors';
+import { selectAutoLockMs, selectIsLocked, selectIsLockEnabled } from './lockSelectors';
 import {
   endSession,
   enterBackground,
@@ -12,7 +13,6 @@ import {
   setBiometricPromptDue,
   setWiping,
 } from './lockSlice';
-import { selectSettings } from './settingsApi';
 
 function lockApp(): AppThunk<void> {
   return (dispatch, _getState, { jobRunner }) => {
@@ -39,11 +39,23 @@ function lockIfTimedOut(): AppThunk<void> {
   };
 }
 
+/**
+ * If iOS suspends the app while JavaScript is busy, `background` arrives only on the return and the
+ * period measures zero. `stallMs`, the time for which no timer ran, reveals that absence.
+ */
+export function lockAfterStall(stallMs: number): AppThunk<void> {
+  return (dispatch, getState) => {
+    const timeoutMs = Math.max(selectAutoLockMs(getState()), SYSTEM_UI_ALLOWANCE_MS);
+    if (selectIsLockEnabled(getState()) && stallMs >= timeoutMs) {
+      dispatch(lockApp());
+    }
+  };
+}
+
 /** Fixes the timeout now, because a picker can resolve either before or after `active`. */
 function startBackgroundPeriod(systemUiAllowanceMs: number): AppThunk<void> {
   return (dispatch, getState, { clock }) => {
-    const autoLockMs = selectSettings(getState()).autoLockSeconds * 1000;
-    const timeoutMs = Math.max(autoLockMs, systemUiAllowanceMs);
+    const timeoutMs = Math.max(selectAutoLockMs(getState()), systemUiAllowanceMs);
     dispatch(enterBackground({ startedAt: clock.now(), timeoutMs }));
     // Some Android phones report the unlock prompt as `background`. It must not reopen itself.
     const isUnlockPromptOpen = systemUiAllowanceMs > 0 && selectIsLocked(getState());

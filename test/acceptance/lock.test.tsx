@@ -3,8 +3,8 @@ import { importEvidence } from '../../src/usecases/evidence/importEvidence';
 import { toPickedFile } from '../fakes/fakePickers';
 import { createTestServices } from '../fixtures/appFixture';
 import { createLockFixture, PIN, WRONG_PIN } from '../fixtures/lockFixture';
-import { enterText, pressControl, renderApp } from '../fixtures/renderApp';
-import { enterPin, openSettings, renderUnlockedApp } from '../fixtures/renderLock';
+import { pressControl, renderApp } from '../fixtures/renderApp';
+import { enterPin, openSettings, renderUnlockedApp, requestWipe } from '../fixtures/renderLock';
 import { writeTestFile } from '../fixtures/testFiles';
 
 test('acceptance check 1: a fresh install shows the Notice, then Lock setup', async () => {
@@ -60,9 +60,7 @@ test('acceptance check 12: "Delete all data" returns to the Notice, and storage 
   await openSettings();
   await screen.findByText('5 KB');
 
-  await pressControl('Delete all data');
-  await enterText('Type DELETE to confirm', 'DELETE');
-  await pressControl('Delete everything');
+  await requestWipe();
   await enterPin(PIN);
 
   expect(await screen.findByRole('heading', { name: 'Before you begin' })).toBeOnTheScreen();

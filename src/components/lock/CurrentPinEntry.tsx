@@ -23,12 +23,13 @@ export function CurrentPinEntry({ onVerified, ...entryProps }: CurrentPinEntryPr
 
   async function submitPin(pin: string): Promise<string | null> {
     try {
-      if ((await dispatch(checkPin(pin))) === 'correct') {
+      const result = await dispatch(checkPin(pin));
+      if (result === 'correct') {
         onVerified();
         return null;
       }
       await refreshLockout();
-      return 'Wrong PIN. Try again.';
+      return result === 'incorrect' ? 'Wrong PIN. Try again.' : null;
     } catch (error) {
       logError('checkPin', error);
       return 'Your PIN could not be checked. Free some storage or restart the phone.';

@@ -93,7 +93,7 @@ function Key({ onPress, style, ...touchableProps }: TouchableProps): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  keypad: { gap: spacing.md },
+  keypad: { gap: spacing.md, marginTop: spacing.lg },
   compactKeypad: { gap: spacing.sm },
   key: {
     width: 76,

@@ -8,16 +8,12 @@ import {
   verifyWrongPins,
   WRONG_PIN,
 } from '../../../test/fixtures/lockFixture';
-import {
-  enterText,
-  pressControl,
-  renderApp,
-  renderCasesScreen,
-} from '../../../test/fixtures/renderApp';
+import { pressControl, renderApp, renderCasesScreen } from '../../../test/fixtures/renderApp';
 import {
   enterPin,
   openSettings,
   renderUnlockedApp,
+  requestWipe,
   suspendApp,
 } from '../../../test/fixtures/renderLock';
 import { listCases } from '../../repositories/caseRepository';
@@ -40,12 +36,6 @@ async function renderWithBiometrics() {
   renderApp(app);
   await openSettings();
   return app;
-}
-
-async function requestDeletion(typedText = 'DELETE') {
-  await pressControl('Delete all data');
-  await enterText('Type DELETE to confirm', typedText);
-  await pressControl('Delete everything');
 }
 
 test('warns about a skipped lock until a PIN is set', async () => {
@@ -147,7 +137,7 @@ describe('"Delete all data"', () => {
   test('is disabled until DELETE is typed', async () => {
     await renderWithoutLock();
 
-    await requestDeletion('DELET');
+    await requestWipe('DELET');
 
     expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
   });
@@ -155,7 +145,7 @@ describe('"Delete all data"', () => {
   test('needs only the typed word when no lock is set', async () => {
     await renderWithoutLock();
 
-    await requestDeletion();
+    await requestWipe();
 
     expect(await screen.findByText('Before you begin')).toBeOnTheScreen();
   });
@@ -163,7 +153,7 @@ describe('"Delete all data"', () => {
   test('accepts a biometric scan', async () => {
     await renderWithBiometrics();
 
-    await requestDeletion();
+    await requestWipe();
 
     expect(await screen.findByText('Before you begin')).toBeOnTheScreen();
   });
@@ -171,7 +161,7 @@ describe('"Delete all data"', () => {
   test('deletes nothing when the identity check is closed after a wrong PIN', async () => {
     const { database } = await renderWithPin(await createLockFixture());
 
-    await requestDeletion();
+    await requestWipe();
     await enterPin(WRONG_PIN);
     await pressControl('Close');
 

@@ -1,7 +1,7 @@
 import { Timestamp } from '../../types/dates';
 import { AppServices } from '../../types/dependencies';
 
-const SYSTEM_UI_ALLOWANCE_MS = 60_000;
+export const SYSTEM_UI_ALLOWANCE_MS = 60_000;
 
 export interface TrackedServices extends AppServices {
   /** How much longer the system UI that the app opened may delay the lock. 0 when none is open. */
