@@ -1,0 +1,16 @@
+import { DELETION_ACTIONS } from './deletionActions';
+import { EXPORT_ACTIONS } from './exportActions';
+import { FILE_ACTIONS } from './fileActions';
+import { RECORD_ACTIONS } from './recordActions';
+
+export const ACTIONS = {
+  ...RECORD_ACTIONS,
+  ...FILE_ACTIONS,
+  ...EXPORT_ACTIONS,
+  ...DELETION_ACTIONS,
+};
+
+export type ActionName = keyof typeof ACTIONS;
+
+/** In this order, every action finds the records that it needs. */
+export const ACTION_NAMES = Object.keys(ACTIONS) as ActionName[];
