@@ -38,10 +38,7 @@ export function AudioPlayer({ path, durationMs: storedDurationMs }: AudioPlayerP
   return (
     <View style={styles.player}>
       {track.status === 'failed' && (
-        <Banner
-          tone="danger"
-          message="This audio could not be played on this phone. The file has not been changed."
-        />
+        <Banner tone="danger" message="This audio could not be played. Tap Play to try again." />
       )}
       <SeekBar positionMs={track.positionMs} durationMs={durationMs} onSeek={seekTo} />
       <Row gap="xl" style={styles.controls}>

@@ -28,6 +28,12 @@ export function RecordingCard({ recording, onPress, onPlay }: RecordingCardProps
 
   return (
     <Card testID="recording-row" style={styles.card}>
+      <PlayButton
+        path={resolveDataPath(fileStore, recording.fileUri)}
+        variant="row"
+        trackName={reference}
+        onPlay={onPlay}
+      />
       <Touchable onPress={() => onPress()} style={styles.details}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
@@ -42,17 +48,11 @@ export function RecordingCard({ recording, onPress, onPlay }: RecordingCardProps
         )}
         {recording.isInterrupted && <InterruptedBadge />}
       </Touchable>
-      <PlayButton
-        path={resolveDataPath(fileStore, recording.fileUri)}
-        variant="row"
-        trackName={reference}
-        onPlay={onPlay}
-      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: spacing.md },
-  details: { flex: 1, gap: spacing.xs, padding: spacing.md, paddingLeft: spacing.lg },
+  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingLeft: spacing.md },
+  details: { flex: 1, gap: spacing.xs, padding: spacing.md },
 });
