@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { selectNumber, selectRows } from '../database/statements';
 import { SqlExecutor } from '../types/database';
+import { JobOptions } from '../types/jobs';
 import { PageRange } from '../types/paging';
+import { throwIfAborted } from '../utils/async';
 import { ALL_ROWS } from '../utils/paging';
 
 const INSERT_BATCH_SIZE = 250;
@@ -12,8 +14,11 @@ export async function insertPassages(
   executor: SqlExecutor,
   evidenceId: string,
   passages: string[],
+  { signal, onProgress }: JobOptions = {},
 ): Promise<void> {
   for (let offset = 0; offset < passages.length; offset += INSERT_BATCH_SIZE) {
+    throwIfAborted(signal);
+    onProgress?.({ completed: offset, total: passages.length });
     await executor.execute(
       `INSERT INTO evidence_passages (evidence_id, passage_index, text)
        SELECT ?, ? + key, value FROM json_each(?)`,

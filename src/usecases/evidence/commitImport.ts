@@ -7,6 +7,7 @@ import { SqlExecutor } from '../../types/database';
 import { AppDependencies } from '../../types/dependencies';
 import { EvidenceItem, EvidenceKind } from '../../types/evidence';
 import { ImportResult, PendingImport } from '../../types/evidenceImport';
+import { JobOptions } from '../../types/jobs';
 import { throwIfAborted } from '../../utils/async';
 import { splitFileName } from '../../utils/fileNames';
 import { resolveDataPath } from '../../utils/paths';
@@ -20,9 +21,8 @@ import { suggestOriginalDate } from './suggestOriginalDate';
 
 const MAX_FIRST_LINE_TITLE_LENGTH = 60;
 
-interface CommitOptions {
+interface CommitOptions extends JobOptions {
   allowDuplicate?: boolean;
-  signal?: AbortSignal;
 }
 
 export interface CopiedImport {
@@ -45,7 +45,7 @@ function suggestTitle(
 async function insertUnlessDuplicate(
   dependencies: AppDependencies,
   { pending, fileUri }: CopiedImport,
-  { allowDuplicate, signal }: CommitOptions,
+  { allowDuplicate, ...jobOptions }: CommitOptions,
 ): Promise<ImportResult> {
   const { database, fileStore } = dependencies;
   const { id, caseId, fileName, details } = pending;
@@ -66,7 +66,7 @@ async function insertUnlessDuplicate(
     fileUri,
   );
   const dateFields = await suggestOriginalDate(fileStore, pending, original);
-  throwIfAborted(signal);
+  throwIfAborted(jobOptions.signal);
 
   async function insertItem(transaction: SqlExecutor): Promise<ImportResult> {
     const item: EvidenceItem = {
@@ -84,7 +84,7 @@ async function insertUnlessDuplicate(
       importedAt: pending.startedAt,
     };
     await insertEvidence(transaction, item);
-    await insertPassages(transaction, id, derivedData.passages);
+    await insertPassages(transaction, id, derivedData.passages, jobOptions);
     await removePendingImport(transaction, id);
     return { status: 'added', item, warningCode };
   }

@@ -14,6 +14,7 @@ import {
 import { listFilesRecursively } from '../../../test/fixtures/testFiles';
 import { MAX_FILE_SIZE_BYTES, MAX_TEXT_SIZE_BYTES } from '../../constants/evidenceLimits';
 import { insertCase } from '../../repositories/caseRepository';
+import { countEvidence } from '../../repositories/evidenceListRepository';
 import { countPassages, listPassages } from '../../repositories/evidencePassageRepository';
 import { getEvidence } from '../../repositories/evidenceRepository';
 import { PickedFile } from '../../types/services/media';
@@ -206,6 +207,18 @@ describe('text', () => {
     const { item } = await importTestFile(app, 'calls.log', text);
 
     expect((await listPassages(app.database, item.id)).join('')).toBe(text);
+  });
+
+  test('leaves nothing behind when it is stopped during indexing', async () => {
+    const file = writePickedFile(app, 'calls.log', 'A call about pickup\n'.repeat(30_000));
+    const controller = new AbortController();
+    const options = { signal: controller.signal, onProgress: () => controller.abort() };
+
+    await expect(importEvidence(app, { caseId: app.caseId, file }, options)).rejects.toMatchObject({
+      code: 'aborted',
+    });
+    expect(await countEvidence(app.database, { caseId: app.caseId })).toBe(0);
+    expect(listCaseFiles(app)).toEqual([]);
   });
 
   test('in another encoding is kept with a warning', async () => {

@@ -26,7 +26,7 @@ interface ImportInput extends ImportRequest, Pick<PendingImport, 'source' | 'fil
 async function storeFile(
   dependencies: AppDependencies,
   input: ImportInput,
-  signal: AbortSignal | undefined,
+  options: JobOptions,
 ): Promise<ImportResult> {
   const { clock, database, fileStore } = dependencies;
   const { caseId, source, fileName, sizeBytes, allowDuplicate } = input;
@@ -43,8 +43,8 @@ async function storeFile(
   await insertPendingImport(database, pending);
   try {
     const fileUri = await copyOriginal(fileStore, pending, input.writeFile);
-    throwIfAborted(signal);
-    return await commitImport(dependencies, { pending, fileUri }, { allowDuplicate, signal });
+    throwIfAborted(options.signal);
+    return await commitImport(dependencies, { pending, fileUri }, { ...options, allowDuplicate });
   } catch (error) {
     try {
       // The check precedes the cleanup, which frees the space that the partial file took.
@@ -73,7 +73,7 @@ async function indexChat(
   }
 }
 
-/** The steps that every source shares. Only a chat export reports progress. */
+/** The steps that every source shares. Progress covers the indexing of text. */
 export async function runImport(
   dependencies: AppDependencies,
   input: ImportInput,
@@ -86,7 +86,7 @@ export async function runImport(
   }
   await assertFreeSpace(dependencies.fileStore, input.sizeBytes ?? 0);
 
-  const result = await storeFile(dependencies, input, options.signal);
+  const result = await storeFile(dependencies, input, options);
   return result.status === 'added' && result.item.chatStatus === 'pending'
     ? { ...result, item: await indexChat(dependencies, result.item, options) }
     : result;

@@ -1,5 +1,5 @@
 import { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { useOutcomeToast } from '../../../hooks/useOutcomeToast';
@@ -9,11 +9,9 @@ import { EvidenceItem, FileIntegrity } from '../../../types/evidence';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { FileFingerprint } from '../../ui/FileFingerprint';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
-
-// Fits 32 monospaced characters, so that the hash wraps into two equal lines.
-const HASH_WIDTH = 234;
 
 const INTEGRITY_DISPLAY = {
   unchanged: {
@@ -45,7 +43,6 @@ export function IntegrityCard({
   isFileMissing: boolean;
 }): ReactNode {
   const { formatTimestamp } = useDateFormatter();
-  const { fontScale } = useWindowDimensions();
   const showOutcome = useOutcomeToast();
   const [verifyFile, verification] = useVerifyEvidenceFileMutation();
   const integrity = isFileMissing ? 'missing' : verification.data;
@@ -57,19 +54,7 @@ export function IntegrityCard({
       <AppText variant="small" color="textSecondary" selectable>
         {`Added ${formatTimestamp(importedAt)}${fileName === null ? '' : ` as ${fileName}`}`}
       </AppText>
-      <View>
-        <AppText variant="caption" color="textTertiary">
-          File fingerprint (SHA-256)
-        </AppText>
-        <AppText
-          variant="hash"
-          color="textSecondary"
-          selectable
-          style={{ maxWidth: HASH_WIDTH * fontScale }}
-        >
-          {sha256}
-        </AppText>
-      </View>
+      <FileFingerprint sha256={sha256} />
       {integrity === undefined && (
         <Button
           label="Check for changes"
