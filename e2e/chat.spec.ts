@@ -1,8 +1,10 @@
 import { Page } from '@playwright/test';
 import { buildLongChat } from '../test/fixtures/chatFixture';
-import { getButton, getVisibleText, openSection } from './support/app';
+import { createCase, enterPin, getButton, getVisibleText, openSection } from './support/app';
 import { buildMediaChat, getMessage } from './support/chat';
+import { setLifecycleState } from './support/device';
 import { addAndOpenDocument, openEmptyEvidenceSection } from './support/evidence';
+import { setUpPin, TEST_PIN } from './support/lock';
 import { expect, test } from './support/test';
 
 async function jumpToDate(page: Page, date: string): Promise<void> {
@@ -61,8 +63,25 @@ test('adds a photo from a ZIP export as evidence of its own', async ({ page }) =
   await openEmptyEvidenceSection(page);
   await addAndOpenDocument(page, 'Chat with Sam.zip', await buildMediaChat());
 
-  await getButton(page, /PHOTO/).click();
+  await getButton(page, /Photo$/).click();
   await getButton(page, 'Add as evidence').click();
 
   await expect(getVisibleText(page, 'Added as E-2')).toBeVisible();
+});
+
+test('returns to the same selected message after a lock', async ({ page }) => {
+  await setUpPin(page);
+  await createCase(page, 'Separation');
+  await openSection(page, 'Evidence');
+  await addAndOpenDocument(page, 'Chat with Sam.txt', buildLongChat(5_000));
+  await jumpToDate(page, '2021-01-01');
+  await getMessage(page, 'Message 3662').click();
+
+  await setLifecycleState(page, 'background');
+  await page.clock.setSystemTime(Date.now() + 120_000);
+  await setLifecycleState(page, 'active');
+  await enterPin(page, TEST_PIN);
+
+  await expect(getMessage(page, 'Message 3662')).toBeInViewport();
+  await expect(getMessage(page, 'Message 3662')).toBeChecked();
 });

@@ -39,14 +39,14 @@ test('chat conversation', async ({ page }) => {
 test('chat attachments', async ({ page }) => {
   await openEmptyEvidenceSection(page);
   await addAndOpenDocument(page, 'WhatsApp Chat - Sam.zip', await buildMediaChat());
-  await getButton(page, /PHOTO/).waitFor();
+  await getButton(page, /Photo$/).waitFor();
   await captureScreen(page, 'chat-media');
   await getButton(page, 'Choose').click();
   await captureScreen(page, 'chat-own-name');
   await page.getByRole('radio', { name: 'Alex' }).click();
 
   await injectFault(page, { methodName: 'extractArchive', mode: 'reject' });
-  await getButton(page, /PHOTO/).click();
+  await getButton(page, /Photo$/).click();
   await captureScreen(page, 'chat-attachment-error');
   await clearFaults(page);
   await getButton(page, 'Try again').click();

@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { EVIDENCE_KIND_DISPLAY } from '../../constants/evidenceKinds';
 import { useServices } from '../../context/ServicesContext';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { getEntryFileName } from '../../parsers/chat/archiveEntries';
 import { getFileTypeByName } from '../../parsers/fileType';
 import { radii, spacing } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
@@ -28,9 +29,14 @@ export function AttachmentPreview(props: AttachmentPreviewProps): ReactNode {
   return (
     <Row gap="md" style={styles.file}>
       <IconTile icon={icon} />
-      <AppText variant="bodyMedium" style={styles.fileLabel}>
-        {label}
-      </AppText>
+      <View style={styles.fileLabels}>
+        <AppText variant="smallMedium" numberOfLines={2}>
+          {getEntryFileName(props.entryName)}
+        </AppText>
+        <AppText variant="caption" color="textTertiary">
+          {label}
+        </AppText>
+      </View>
       <Icon name="chevron-right" color="textTertiary" />
     </Row>
   );
@@ -41,7 +47,7 @@ function PhotoPreview({ fileUri, entryName }: AttachmentPreviewProps): ReactNode
   const { fileStore } = useServices();
   const { data: entry } = useExtractedEntry(fileUri, entryName);
   return (
-    <View style={styles.photo}>
+    <View role="img" aria-label="Photo" style={styles.photo}>
       <Icon name="image-outline" size={32} color="textTertiary" />
       {entry && (
         <Image
@@ -56,9 +62,10 @@ function PhotoPreview({ fileUri, entryName }: AttachmentPreviewProps): ReactNode
 
 const useStyles = createThemedStyles(({ colors }) => ({
   file: { paddingVertical: spacing.xs },
-  fileLabel: { flexGrow: 1 },
+  fileLabels: { flexGrow: 1, flexShrink: 1 },
   photo: {
-    minWidth: 160,
+    width: 240,
+    maxWidth: '100%',
     height: 160,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,6 @@
 import { ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ERROR_MESSAGES } from '../../constants/errorMessages';
 import { spacing } from '../../theme/metrics';
 import { ChatOverview } from '../../usecases/chat/getChatOverview';
 import { Banner } from '../ui/Banner';
@@ -19,7 +20,7 @@ export function ChatBanner({ overview }: { overview: ChatOverview }): ReactNode 
       {item.hasUnsupportedEncoding ? (
         <Banner
           tone="warning"
-          message="This file is not UTF-8 or UTF-16, so some characters are shown as �."
+          message={ERROR_MESSAGES.textEncodingUnsupported}
           onDismiss={() => setIsDismissed(true)}
         />
       ) : (

@@ -27,15 +27,24 @@ export function ChatToolbar({
   const { formatDate } = useDateFormatter();
   const firstDate = formatDate(splitSentAt(summary.firstMessageAt).date);
   const lastDate = formatDate(splitSentAt(summary.lastMessageAt).date);
-  const period = firstDate === lastDate ? firstDate : `${firstDate} – ${lastDate}`;
+  // Separate texts wrap between the dates, not inside one.
+  const periodParts = firstDate === lastDate ? [firstDate] : [`${firstDate} – `, lastDate];
 
   return (
     <View style={styles.toolbar}>
-      <Touchable aria-label={`${period}. Jump to date`} onPress={onJump} style={styles.period}>
+      <Touchable
+        aria-label={`${periodParts.join('')}. Jump to date`}
+        onPress={onJump}
+        style={styles.period}
+      >
         <Icon name="calendar-search" size={20} color="primary" />
-        <AppText variant="smallMedium" color="primary" style={styles.periodLabel}>
-          {period}
-        </AppText>
+        <View style={styles.periodLabel}>
+          {periodParts.map(part => (
+            <AppText key={part} variant="smallMedium" color="primary">
+              {part}
+            </AppText>
+          ))}
+        </View>
       </Touchable>
       <Chip label="Plain text" isSelected={isPlainText} onPress={onTogglePlainText} />
     </View>
@@ -59,5 +68,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  periodLabel: { flexShrink: 1 },
+  periodLabel: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
 }));

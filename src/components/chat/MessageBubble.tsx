@@ -28,7 +28,6 @@ export function MessageBubble({
   const styles = useStyles();
   const { formatTime } = useDateFormatter();
   const isNotice = sender === null;
-  const isSecondaryText = isNotice || attachment !== undefined;
   const align = isNotice ? 'center' : undefined;
 
   return (
@@ -44,13 +43,15 @@ export function MessageBubble({
         {joinDetails(sender, formatTime(splitSentAt(sentAt).time))}
       </AppText>
       {attachment}
-      <AppText
-        variant={isSecondaryText ? 'small' : 'body'}
-        color={isSecondaryText ? 'textSecondary' : 'textPrimary'}
-        align={align}
-      >
-        {text}
-      </AppText>
+      {text !== '' && (
+        <AppText
+          variant={isNotice ? 'small' : 'body'}
+          color={isNotice ? 'textSecondary' : 'textPrimary'}
+          align={align}
+        >
+          {text}
+        </AppText>
+      )}
       {isCited && (
         <Row gap="xs" style={styles.citation}>
           <Icon name="timeline-check-outline" size={14} color="primary" />

@@ -1,12 +1,15 @@
-import { FlashList, FlashListRef } from '@shopify/flash-list';
+import { FlashList, FlashListRef, ViewToken } from '@shopify/flash-list';
 import { ReactNode, Ref, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useListChatMessagesInfiniteQuery } from '../../store/chatApi';
 import { spacing } from '../../theme/metrics';
 import { ChatMessage } from '../../types/chat';
+import { LocalDate } from '../../types/dates';
 import { ChatOverview } from '../../usecases/chat/getChatOverview';
+import { splitSentAt } from '../../utils/chatMessages';
 import { QueryView } from '../ui/QueryView';
+import { PinnedDayLabel } from './DayLabel';
 import { MessageListItem, PlainText } from './MessageListItem';
 import { MessageSkeleton } from './MessageSkeleton';
 import { MessageAnchor } from './useMessageAnchor';
@@ -66,12 +69,17 @@ function LoadedMessageList({
   const [initialIndex] = useState(() =>
     messages.findIndex(message => message.messageIndex === anchor.messageIndex),
   );
+  const [pinnedDate, setPinnedDate] = useState<LocalDate | null>(null);
+
+  function updatePinnedDate({ viewableItems }: { viewableItems: ViewToken<ChatMessage>[] }): void {
+    const topMessage = viewableItems.at(0)?.item;
+    setPinnedDate(topMessage?.startsDay === false ? splitSentAt(topMessage.sentAt).date : null);
+  }
 
   return (
     <View style={styles.container}>
       <FlashList
         ref={listRef}
-        testID="message-list"
         data={messages}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         initialScrollIndexParams={anchor.isHighlighted ? HIGHLIGHT_SCROLL_PARAMS : undefined}
@@ -81,6 +89,7 @@ function LoadedMessageList({
         onStartReachedThreshold={PREFETCH_DISTANCE}
         onEndReached={onEndReached}
         onEndReachedThreshold={PREFETCH_DISTANCE}
+        onViewableItemsChanged={updatePinnedDate}
         contentContainerStyle={{ paddingBottom }}
         renderItem={({ item: message }) => (
           <>
@@ -96,6 +105,7 @@ function LoadedMessageList({
           </>
         )}
       />
+      {pinnedDate !== null && !isPlainText && <PinnedDayLabel date={pinnedDate} />}
     </View>
   );
 }

@@ -2,15 +2,14 @@ import { useRecyclingState } from '@shopify/flash-list';
 import { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { spacing } from '../../theme/metrics';
 import { ChatMessage } from '../../types/chat';
 import { ChatOverview } from '../../usecases/chat/getChatOverview';
 import { splitSentAt } from '../../utils/chatMessages';
 import { truncateText } from '../../utils/truncateText';
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
+import { DayLabel } from './DayLabel';
 import { MessageRow } from './MessageRow';
 
 // A message can have 65,536 characters, and laying them all out would stall scrolling.
@@ -30,17 +29,12 @@ export function MessageListItem({
   isHighlighted,
 }: MessageListItemProps): ReactNode {
   const styles = useStyles();
-  const { formatDate } = useDateFormatter();
   const [maxLength, setMaxLength] = useRecyclingState(TEXT_LENGTH_STEP, [message.messageIndex]);
   const text = truncateText(message.text, maxLength);
 
   return (
     <>
-      {message.startsDay && !isPlainText && (
-        <View accessible role="heading" style={styles.daySeparator}>
-          <Badge label={formatDate(splitSentAt(message.sentAt).date, 'full')} />
-        </View>
-      )}
+      {message.startsDay && !isPlainText && <DayLabel date={splitSentAt(message.sentAt).date} />}
       <View style={isHighlighted && styles.highlight}>
         {isPlainText ? (
           <PlainText text={message.prefix + text} />
@@ -68,7 +62,6 @@ export function PlainText({ text }: { text: string }): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  daySeparator: { alignItems: 'center', paddingTop: spacing.md, paddingBottom: spacing.xs },
   highlight: { backgroundColor: colors.warningSoft },
   plainText: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xxs },
 }));

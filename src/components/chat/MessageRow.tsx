@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { getEntryFileName } from '../../parsers/chat/archiveEntries';
+import { getAttachmentCaption } from '../../parsers/chat/attachments';
 import { selectMessageSelection, toggleMessageSelection } from '../../store/chatSlice';
 import { sizes, spacing } from '../../theme/metrics';
 import { ChatMessage } from '../../types/chat';
@@ -65,6 +66,10 @@ export function MessageRow({ overview, message }: MessageRowProps): ReactNode {
       >
         <MessageBubble
           {...bubbleProps}
+          message={{
+            ...message,
+            text: getAttachmentCaption(message.text, getEntryFileName(entryName)),
+          }}
           attachment={<AttachmentPreview fileUri={fileUri} entryName={entryName} />}
         />
       </Touchable>

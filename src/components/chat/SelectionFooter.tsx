@@ -10,7 +10,6 @@ import { EvidenceItem } from '../../types/evidence';
 import { formatCount } from '../../utils/format';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Row';
 import { ScreenFooter } from '../ui/ScreenFooter';
 
 /** Shows "Add to timeline" while messages are selected. */
@@ -38,7 +37,7 @@ export function SelectionFooter({ item }: { item: EvidenceItem }): ReactNode {
   }
   return (
     <ScreenFooter>
-      <Row gap="xs" style={styles.row}>
+      <View style={styles.row}>
         <IconButton
           icon="close"
           label="Clear selection"
@@ -51,13 +50,13 @@ export function SelectionFooter({ item }: { item: EvidenceItem }): ReactNode {
             onPress={() => showOutcome(openEventForm())}
           />
         </View>
-      </Row>
+      </View>
     </ScreenFooter>
   );
 }
 
 const styles = StyleSheet.create({
   // Puts the close button below the column of selection marks.
-  row: { maxWidth: undefined, marginLeft: -spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: -spacing.md },
   action: { flex: 1 },
 });

@@ -23,7 +23,7 @@ export function useOwnSenderMenu({ item, ownSender }: ChatOverview): () => void 
       message: 'Your messages are shown on the right. This changes nothing in a report.',
       items: [...senders, null].map(sender => ({
         title: sender ?? 'None of these',
-        isSelected: sender === ownSender,
+        isSelected: sender !== null && sender === ownSender,
         onPress: () =>
           showOutcome(saveOwnSender({ evidenceId: item.id, ownSender: sender }).unwrap()),
       })),

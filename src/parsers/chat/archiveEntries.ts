@@ -1,6 +1,5 @@
 import { ArchiveEntry } from '../../types/services/archive';
-import { listAttachmentNames } from './attachments';
-import { normalizeSpacing } from './characters';
+import { listAttachmentMarkers, normalizeFileName } from './attachments';
 
 /** The names that iOS and Android give the transcript, in any language. */
 const EXPORT_NAME_PATTERNS = [/^_chat\.txt$/i, /(whatsapp|واتساب).*\.txt$/i];
@@ -30,11 +29,6 @@ export function listTranscriptCandidates(entries: ArchiveEntry[]): ArchiveEntry[
   return candidateGroups.find(candidates => candidates.length > 0) ?? [];
 }
 
-// iOS decomposes the accented letters of entry names.
-function normalizeFileName(fileName: string): string {
-  return normalizeSpacing(fileName).normalize();
-}
-
 /** Returns a function that gives the name of the entry that a message's text attaches. */
 export function createAttachmentFinder(entries: ArchiveEntry[]): (text: string) => string | null {
   const entryNames = new Map(
@@ -47,7 +41,7 @@ export function createAttachmentFinder(entries: ArchiveEntry[]): (text: string) 
     return () => null;
   }
   return text =>
-    listAttachmentNames(text)
-      .map(fileName => entryNames.get(normalizeFileName(fileName)))
+    listAttachmentMarkers(text)
+      .map(marker => entryNames.get(marker.fileName))
       .find(entryName => entryName !== undefined) ?? null;
 }
