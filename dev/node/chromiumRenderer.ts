@@ -1,5 +1,6 @@
-import { Browser, chromium } from 'playwright-core';
+import { Browser, chromium, Page } from 'playwright-core';
 import { PageLayout } from '../../src/types/services/printer';
+import { createTaskQueue } from '../../src/utils/async';
 import { getChromiumLaunchOptions } from './chromium';
 
 export interface ChromiumRenderer {
@@ -11,34 +12,56 @@ function toInches(points: number): string {
   return `${points / 72}in`;
 }
 
-/** Launches Chromium on first use. Like the phone's printer, it adds no header or footer. */
+async function printPage(
+  page: Page,
+  html: string,
+  { width, height, margins }: PageLayout,
+): Promise<Buffer> {
+  // setContent alone would keep the previous document's Content-Security-Policy.
+  await page.goto('about:blank');
+  await page.setContent(html);
+  return page.pdf({
+    width: toInches(width),
+    height: toInches(height),
+    margin: {
+      top: toInches(margins.top),
+      right: toInches(margins.right),
+      bottom: toInches(margins.bottom),
+      left: toInches(margins.left),
+    },
+    printBackground: true,
+  });
+}
+
+/**
+ * Launches Chromium on first use. Like the iOS printer, it loads one document at a time into the
+ * same view, and adds no header or footer.
+ */
 export function createChromiumRenderer(): ChromiumRenderer {
-  let browser: Promise<Browser> | undefined;
+  const enqueueTask = createTaskQueue();
+  let browser: Browser | undefined;
+  let page: Page | undefined;
+
+  async function closeBrowser(): Promise<void> {
+    await browser?.close();
+    browser = undefined;
+    page = undefined;
+  }
+
+  async function renderPdf(html: string, layout: PageLayout): Promise<Buffer> {
+    try {
+      browser ??= await chromium.launch(getChromiumLaunchOptions(['--font-render-hinting=none']));
+      page ??= await browser.newPage({ javaScriptEnabled: false, offline: true });
+      return await printPage(page, html, layout);
+    } catch (error) {
+      // A crashed page would fail every later call.
+      await closeBrowser();
+      throw error;
+    }
+  }
 
   return {
-    async renderPdf(html, { width, height, margins }) {
-      browser ??= chromium.launch(getChromiumLaunchOptions(['--font-render-hinting=none']));
-      const page = await (await browser).newPage({ javaScriptEnabled: false, offline: true });
-      try {
-        await page.setContent(html);
-        return await page.pdf({
-          width: toInches(width),
-          height: toInches(height),
-          margin: {
-            top: toInches(margins.top),
-            right: toInches(margins.right),
-            bottom: toInches(margins.bottom),
-            left: toInches(margins.left),
-          },
-          printBackground: true,
-        });
-      } finally {
-        await page.close();
-      }
-    },
-    async close() {
-      await (await browser)?.close();
-      browser = undefined;
-    },
+    renderPdf: (html, layout) => enqueueTask(() => renderPdf(html, layout)),
+    close: () => enqueueTask(closeBrowser),
   };
 }

@@ -2,7 +2,7 @@ import { copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, parse } from 'node:path';
 import { DEFAULT_REPORT_OPTIONS, EXHIBIT_FAILURE_LABELS } from '../../src/constants/reports';
-import { insertCase } from '../../src/repositories/caseRepository';
+import { getCaseCounts, insertCase } from '../../src/repositories/caseRepository';
 import { AppDependencies } from '../../src/types/dependencies';
 import { Report, REPORT_SECTIONS } from '../../src/types/report';
 import { createReport } from '../../src/usecases/reports/createReport';
@@ -39,6 +39,9 @@ async function runCommand(dependencies: AppDependencies, args: CommandArguments)
   for (const path of args.inputPaths) {
     const line = await importInput(dependencies, { caseId, path, dateOrder: args.dateOrder });
     console.log(JSON.stringify(line));
+  }
+  if ((await getCaseCounts(dependencies.database, caseId)).evidenceCount === 0) {
+    throw new Error('no INPUT could be imported, so no report was written');
   }
 
   const options = { ...DEFAULT_REPORT_OPTIONS, sections: [...REPORT_SECTIONS] };

@@ -1,8 +1,8 @@
 import { CATEGORY_DISPLAY } from '../constants/categories';
 import { EVENT_CATEGORIES, EventCategory } from '../types/event';
-import { ReportOptions, ReportSection } from '../types/report';
+import { ReportOptions, ReportSection, ReportSummary } from '../types/report';
 import { DateFormatter } from './dateFormatter';
-import { formatCount } from './format';
+import { formatBytes, formatCount, joinDetails } from './format';
 
 const SECTION_UNITS: Record<ReportSection, [singular: string, plural?: string]> = {
   timeline: ['event'],
@@ -13,6 +13,10 @@ const SECTION_UNITS: Record<ReportSection, [singular: string, plural?: string]> 
 
 export function formatSectionCount(section: ReportSection, count: number): string {
   return formatCount(count, ...SECTION_UNITS[section]);
+}
+
+export function formatPageSpan(first: number, last: number): string {
+  return first === last ? String(first) : `${first}–${last}`;
 }
 
 export function formatCategories(categories: EventCategory[]): string {
@@ -31,4 +35,13 @@ export function formatDateRange(
   return rangeEnd === null
     ? `From ${formatDate(rangeStart)}`
     : `${formatDate(rangeStart)} to ${formatDate(rangeEnd)}`;
+}
+
+/** For example `236 pages · 27 MB · 2 volumes`. */
+export function describeReportSize({ pageCount, sizeBytes, volumes }: ReportSummary): string {
+  return joinDetails(
+    formatCount(pageCount, 'page'),
+    formatBytes(sizeBytes),
+    volumes.length > 1 && formatCount(volumes.length, 'volume'),
+  );
 }

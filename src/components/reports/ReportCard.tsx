@@ -5,7 +5,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { spacing } from '../../theme/metrics';
 import { ReportSummary } from '../../types/report';
 import { formatInteger } from '../../utils/format';
-import { formatDateRange } from '../../utils/reportLabels';
+import { describeReportSize, formatDateRange } from '../../utils/reportLabels';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -16,7 +16,6 @@ import { InlineButton } from '../ui/InlineButton';
 import { ListRow } from '../ui/ListRow';
 import { ProgressCard } from '../ui/ProgressCard';
 import { Row } from '../ui/Row';
-import { describeReportSize } from './describeReportSize';
 import { useReportActions } from './useReportActions';
 import { useReportJob } from './useReportJob';
 

@@ -4,6 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { spacing } from '../../theme/metrics';
 import { ReportSummary } from '../../types/report';
 import { resolveDataPath } from '../../utils/paths';
+import { formatPageSpan } from '../../utils/reportLabels';
 import { PdfPreview } from '../evidence/preview/PdfPreview';
 import { Chip } from '../ui/Chip';
 import { ChipBar } from '../ui/ChipBar';
@@ -14,6 +15,7 @@ export function ReportViewer({ report }: { report: ReportSummary }): ReactNode {
   const { fileStore } = useServices();
   const [volumeIndex, setVolumeIndex] = useState(0);
   const { volumes, failedExhibits } = report;
+  const volume = volumes[volumeIndex];
 
   return (
     <>
@@ -28,14 +30,17 @@ export function ReportViewer({ report }: { report: ReportSummary }): ReactNode {
             <Chip
               key={fileUri}
               role="radio"
-              label={`Volume ${index + 1} · p. ${firstPageNumber}–${firstPageNumber + pageCount - 1}`}
+              label={`Volume ${index + 1} · p. ${formatPageSpan(firstPageNumber, firstPageNumber + pageCount - 1)}`}
               isSelected={index === volumeIndex}
               onPress={() => setVolumeIndex(index)}
             />
           ))}
         </ChipBar>
       )}
-      <PdfPreview path={resolveDataPath(fileStore, volumes[volumeIndex].fileUri)} />
+      <PdfPreview
+        path={resolveDataPath(fileStore, volume.fileUri)}
+        numbering={{ firstPageNumber: volume.firstPageNumber, pageCount: report.pageCount }}
+      />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { LocalDate } from '../../types/dates';
 import { ReportOptions } from '../../types/report';
 import { DateFormatter } from '../../utils/dateFormatter';
 import { formatInteger } from '../../utils/format';
@@ -17,7 +18,7 @@ const KEY_EVENT_COLUMNS: Column[] = [
 
 // The lines of filters, key events and questions that fit on page one, at each spacing.
 const SPACIOUS_LINE_CAPACITY = 3;
-const COMPACT_LINE_CAPACITY = 13;
+const COMPACT_LINE_CAPACITY = 15;
 const CHARACTERS_PER_LINE = 100;
 /** A longer fact takes the full width. */
 const MAX_SHORT_FACT_LENGTH = 60;
@@ -58,13 +59,17 @@ function describeFilters(options: ReportOptions): string[] {
   ].filter(description => description !== false);
 }
 
-function renderKeyEvents(keyEvents: NumberedEvent[], { formatDate }: DateFormatter): Markup {
+function renderKeyEvents(
+  keyEvents: NumberedEvent[],
+  generatedDate: LocalDate,
+  { formatDate }: DateFormatter,
+): Markup {
   const rows = keyEvents
     .slice(0, MAX_ROWS_PER_PRINT)
     .map(({ date, datePrecision, title, number }) =>
       renderRow([
         formatDate(date, datePrecision),
-        markup`<bdi>${title}</bdi>`,
+        markup`<bdi>${title}</bdi>${date > generatedDate && ' (future date)'}`,
         renderReference(`No. ${number}`),
       ]),
     );
@@ -90,7 +95,7 @@ export function renderCover(
 
   const contents = renderContents(content, pagination);
   const summary = [
-    keyEvents.length > 0 && renderKeyEvents(keyEvents, formatter),
+    keyEvents.length > 0 && renderKeyEvents(keyEvents, content.generatedDate, formatter),
     lawyerQuestions && markup`<h3>Questions for the lawyer</h3>${renderUserText(lawyerQuestions)}`,
   ];
   // The contents stay on page one even when the summary runs over it.

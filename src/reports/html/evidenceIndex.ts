@@ -4,6 +4,7 @@ import { EvidenceItem } from '../../types/evidence';
 import { ExhibitFailure } from '../../types/report';
 import { DateFormatter } from '../../utils/dateFormatter';
 import { formatEvidenceNumber } from '../../utils/format';
+import { formatPageSpan } from '../../utils/reportLabels';
 import { ExhibitFailures, PageSpan, Pagination } from '../types';
 import { renderHashPrefix } from './hashPrefix';
 import { markup, Markup, MarkupValue, renderUserText } from './markup';
@@ -36,7 +37,7 @@ function renderTitle(item: EvidenceItem, failure: ExhibitFailure | undefined): M
 }
 
 function renderPageSpan({ first, last }: PageSpan): Markup {
-  return renderPageLink(first, renderReference(first === last ? first : `${first}–${last}`));
+  return renderPageLink(first, renderReference(formatPageSpan(first, last)));
 }
 
 export function renderEvidenceIndex(

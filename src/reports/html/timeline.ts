@@ -9,10 +9,10 @@ import { Column, renderRow, renderTableSection } from './table';
 
 const COLUMNS: Column[] = [
   { label: 'No.', width: 30 },
-  { label: 'Date', width: 82 },
+  { label: 'Date', width: 84 },
   { label: 'Event' },
-  { label: 'Category', width: 76 },
-  { label: 'See', width: 72 },
+  { label: 'Category', width: 79 },
+  { label: 'See', width: 70 },
 ];
 
 /** More citations than this are set in columns below the description. */

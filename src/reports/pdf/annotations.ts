@@ -1,7 +1,7 @@
-import { AnnotationFlags, PDFDict, PDFName, PDFPage, PDFStream } from '@cantoo/pdf-lib';
+import { AnnotationFlags, PDFDict, PDFName } from '@cantoo/pdf-lib';
 import { Box } from '../pageLayout';
+import { findAppearance, flattenAppearance, getRectangle, Placement } from './appearances';
 import {
-  getDictionary,
   getEntry,
   getName,
   getNumber,
@@ -9,15 +9,10 @@ import {
   listElements,
   listNumbers,
 } from './dictionaries';
-import { drawXObject } from './drawing';
 import {
   getBoundingBox,
-  getStretchMatrix,
   hasArea,
-  IDENTITY_MATRIX,
   intersectBoxes,
-  Matrix,
-  multiplyMatrices,
   toRectangle,
   transformBox,
   transformPoints,
@@ -31,17 +26,6 @@ const MARKUP_SUBTYPES = new Set([
 ]);
 const COPIED_KEYS = 'Subtype Contents T M Name C IC CA BS Border LE DA Q'.split(' ');
 const COORDINATE_KEYS = ['QuadPoints', 'Vertices', 'L', 'CL'];
-
-/** Where an imported page was drawn. */
-export interface Placement {
-  page: PDFPage;
-  matrix: Matrix;
-  box: Box;
-}
-
-function getRectangle(annotation: PDFDict): Box {
-  return getBoundingBox(listNumbers(getEntry(annotation, 'Rect')));
-}
 
 function listInkPaths(annotation: PDFDict): number[][] {
   return listElements(getEntry(annotation, 'InkList')).map(listNumbers);
@@ -62,38 +46,6 @@ function isVisible(annotation: PDFDict, placement: Placement): boolean {
   const isHidden = (flags & (AnnotationFlags.Hidden | AnnotationFlags.NoView)) !== 0;
   const { width, height } = getPlacedBox(annotation, placement);
   return !isHidden && width >= 0 && height >= 0;
-}
-
-function findAppearance(annotation: PDFDict): PDFStream | undefined {
-  const normal = getEntry(getDictionary(annotation, 'AP'), 'N');
-  const stream = normal instanceof PDFDict ? getEntry(normal, getName(annotation, 'AS')) : normal;
-  return stream instanceof PDFStream ? stream : undefined;
-}
-
-/** Positions the appearance as ISO 32000-1, 12.5.5 specifies. */
-function flattenAppearance(
-  annotation: PDFDict,
-  appearance: PDFStream,
-  { page, matrix, box }: Placement,
-  { target, copyEntries }: ObjectCopier,
-): void {
-  const { dict } = appearance;
-  const formMatrix = listNumbers(getEntry(dict, 'Matrix'));
-  const formBox = transformBox(
-    formMatrix.length > 0 ? formMatrix : IDENTITY_MATRIX,
-    getBoundingBox(listNumbers(getEntry(dict, 'BBox'))),
-  );
-  if (!hasArea(formBox)) {
-    return;
-  }
-  const form = target.stream(appearance.getContents(), {
-    Type: 'XObject',
-    Subtype: 'Form',
-    ...copyEntries(dict, ['BBox', 'Matrix', 'Resources', 'Group', 'Filter', 'DecodeParms']),
-    ...copyEntries(annotation, ['OC']),
-  });
-  const stretchMatrix = getStretchMatrix(formBox, getRectangle(annotation));
-  drawXObject(page, target.register(form), multiplyMatrices(stretchMatrix, matrix), box);
 }
 
 function copyMarkup(
@@ -122,9 +74,9 @@ function copyMarkup(
  * Draws each annotation's appearance into the page. Markup stays an annotation when the viewer has
  * to draw it, or when it holds a comment that the reader opens.
  */
-export function copyAnnotations(source: PDFPage, placement: Placement, copier: ObjectCopier): void {
+export function copyAnnotations(placement: Placement, copier: ObjectCopier): void {
   const { target } = copier;
-  for (const annotation of listAnnotations(source.node)) {
+  for (const annotation of listAnnotations(placement.sourcePage.node)) {
     if (!isVisible(annotation, placement)) {
       continue;
     }

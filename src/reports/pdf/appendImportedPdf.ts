@@ -30,7 +30,7 @@ export async function appendImportedPdf(
     const box = transformBox(matrix, visibleBox);
     const page = target.addPage();
     drawXObject(page, embedPage(sourcePage, copier), matrix, box);
-    copyAnnotations(sourcePage, { page, matrix, box }, copier);
+    copyAnnotations({ sourcePage, page, matrix, box }, copier);
     drawFrame(page, box);
     await yieldToEventLoop();
     throwIfAborted(signal);

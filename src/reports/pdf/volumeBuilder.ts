@@ -10,6 +10,7 @@ import { PageTarget } from './drawing';
 import { drawFooter, FooterFonts } from './footer';
 import { addBookmarks, addPageLinks, Bookmark, PageLink, setPageLabels } from './navigation';
 import { openPrintedPdf, PrintedPdf } from './printedPages';
+import { saveDocument } from './saveDocument';
 
 const APP_NAME = 'Daybinder';
 
@@ -115,6 +116,5 @@ export function serializeVolume(
   addBookmarks(document, buildBookmarks(plan.parts, pages));
   addPageLinks(document, links, plan.firstPageNumber);
   setPageLabels(document, plan.firstPageNumber);
-  // Object streams would be compressed in JavaScript, for little gain beside the images.
-  return document.save({ useObjectStreams: false });
+  return saveDocument(document);
 }

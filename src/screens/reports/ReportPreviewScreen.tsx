@@ -1,6 +1,5 @@
 import { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeReportSize } from '../../components/reports/describeReportSize';
 import { ReportViewer } from '../../components/reports/ReportViewer';
 import { useReportActions } from '../../components/reports/useReportActions';
 import { useReportJob } from '../../components/reports/useReportJob';
@@ -15,6 +14,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useGetReportQuery } from '../../store/reportApi';
 import { Report } from '../../types/report';
 import { ScreenProps } from '../../types/routes';
+import { describeReportSize } from '../../utils/reportLabels';
 
 export function ReportPreviewScreen({
   route,

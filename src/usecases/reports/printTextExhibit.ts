@@ -17,13 +17,11 @@ const MAX_LINE_COUNT = 1000;
 const TRAILING_WORD = /(\s)\S{1,40}$/;
 
 function shortenExcerpt(excerpt: string, pageCount: number): string {
-  // Half a page is reserved for the notice that says how much is left out.
-  const ratio = (MAX_TEXT_PAGE_COUNT - 0.5) / pageCount;
-  const length = Math.floor(Array.from(excerpt).length * ratio);
+  const length = Math.floor((Array.from(excerpt).length * MAX_TEXT_PAGE_COUNT) / pageCount);
   return truncateText(excerpt, length).replace(TRAILING_WORD, '$1');
 }
 
-/** Prints the longest start of the text that it finds to fit in MAX_TEXT_PAGE_COUNT pages. */
+/** Prints the text, and shortens it until it fits in MAX_TEXT_PAGE_COUNT pages. */
 export async function printTextExhibit(
   { database, layout, printBody }: Generation,
   item: EvidenceItem,
