@@ -49,11 +49,15 @@ export function stopFlowJob(flowName: FlowName): FlowThunk {
   return (_dispatch, _getState, { jobRunner }) => jobRunner.abortJobs(flowName);
 }
 
-/** Stops the flow's job, deletes its unencrypted copies and returns it to its first step. */
+/** Stops the flow's job, deletes its unshared files and returns it to its first step. */
 export function closeFlow(flowName: FlowName): FlowThunk {
-  return async (dispatch, _getState, { fileStore }) => {
+  return async (dispatch, getState, { fileStore }) => {
     await dispatch(stopFlowJob(flowName));
     await deleteStagingDirectory(fileStore, flowName);
+    const { step } = getState().backup[flowName];
+    if (step.name === 'ready') {
+      await fileStore.deletePath(step.archive.path).catch(error => logError('closeFlow', error));
+    }
     dispatch(resetFlow(flowName));
   };
 }

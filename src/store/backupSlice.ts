@@ -12,10 +12,15 @@ export interface CreatedBackupStep extends CreatedBackup {
   name: 'ready' | 'shared' | 'done';
 }
 
+export interface CreatedOriginalsStep extends OriginalsArchive {
+  name: 'ready' | 'shared';
+  reportId: string;
+}
+
 /** The current step of each flow. A step never holds a passphrase or a password derived from it. */
 export interface FlowSteps {
   backup: { name: 'start' } | CreatedBackupStep;
-  originals: { name: 'start' } | ({ name: 'ready'; reportId: string } & OriginalsArchive);
+  originals: { name: 'start' } | CreatedOriginalsStep;
   restore:
     | { name: 'start' }
     | { name: 'passphrase'; fileName: string | null; encryptedBackup: EncryptedBackup }

@@ -1,19 +1,24 @@
 import { ReactNode } from 'react';
+import { BACKUP_TABLES } from '../../repositories/backupTables';
 import { BackedUpCase } from '../../types/backup';
 import { formatCount, joinDetails } from '../../utils/format';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
+const COUNTED_TABLE_NAMES = ['events', 'evidence', 'recordings', 'log_entries', 'reports'];
+const COUNTED_TABLES = COUNTED_TABLE_NAMES.flatMap(name =>
+  BACKUP_TABLES.filter(table => table.name === name),
+);
+const NO_BREAK_SPACE = '\u00A0';
+
 function describeRowCounts(rowCounts: BackedUpCase['rowCounts']): string {
-  const { events, evidence, recordings, log_entries: logEntries, reports } = rowCounts;
-  const description = joinDetails(
-    events !== undefined && formatCount(events, 'event'),
-    evidence !== undefined && formatCount(evidence, 'evidence item'),
-    recordings !== undefined && formatCount(recordings, 'recording'),
-    logEntries !== undefined && formatCount(logEntries, 'log entry', 'log entries'),
-    reports !== undefined && formatCount(reports, 'report'),
-  );
-  return description || 'Case details only';
+  const counts = COUNTED_TABLES.map(({ name, nouns }) => {
+    const rowCount = rowCounts[name];
+    return (
+      rowCount !== undefined && formatCount(rowCount, ...nouns).replaceAll(' ', NO_BREAK_SPACE)
+    );
+  });
+  return joinDetails(...counts) || 'Case details only';
 }
 
 export function BackedUpCaseRow({ backedUpCase }: { backedUpCase: BackedUpCase }): ReactNode {

@@ -16,7 +16,7 @@ export function ChooseBackupStep(): ReactNode {
       jobTitle="Reading the file"
       action={
         <Button
-          label="Choose backup file"
+          label="Choose the file"
           icon="folder-open-outline"
           onPress={() => dispatch(pickBackupFile())}
         />
@@ -30,7 +30,7 @@ export function ChooseBackupStep(): ReactNode {
       <RowGroup>
         <ListRow
           leading={<IconTile icon="archive-lock-outline" />}
-          title="Choose the file"
+          title="Find your backup file"
           subtitle="Its name is “Archive” and a date, unless you renamed it."
         />
         <ListRow

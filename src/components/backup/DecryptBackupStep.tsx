@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { ReactNode } from 'react';
+import { ReactNode, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { useAppDispatch } from '../../hooks/useAppStore';
+import { ERROR_MESSAGES } from '../../constants/errorMessages';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { closeFlow } from '../../store/backupFlowThunks';
 import { startDecryption } from '../../store/restoreThunks';
 import { EncryptedBackup } from '../../types/backup';
@@ -22,13 +23,21 @@ export function DecryptBackupStep({
   encryptedBackup,
 }: DecryptBackupStepProps): ReactNode {
   const dispatch = useAppDispatch();
-  const { control, handleSubmit } = useForm({
+  const errorCode = useAppSelector(state => state.backup.restore.errorCode);
+  const { control, handleSubmit, setError } = useForm({
     defaultValues: { passphrase: '' },
     resolver: zodResolver(existingPassphraseSchema),
   });
-  const submitForm = handleSubmit(({ passphrase }) =>
-    dispatch(startDecryption(encryptedBackup, passphrase)),
-  );
+  // Not awaited: the form clears its errors when this handler resolves.
+  const submitForm = handleSubmit(({ passphrase }) => {
+    dispatch(startDecryption(encryptedBackup, passphrase));
+  });
+
+  useEffect(() => {
+    if (errorCode === 'wrongPassphrase') {
+      setError('passphrase', { message: ERROR_MESSAGES.wrongPassphrase });
+    }
+  }, [errorCode, setError]);
 
   return (
     <FlowStep
@@ -41,17 +50,17 @@ export function DecryptBackupStep({
         title="Enter the passphrase"
         message="You chose it when you made this backup."
       />
-      <ArchiveCard
-        fileName={fileName ?? 'Backup file'}
-        sizeBytes={encryptedBackup.extractedSizeBytes}
-        isEncrypted
-      />
       <SecretField
         control={control}
         name="passphrase"
         label="Passphrase"
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
+      />
+      <ArchiveCard
+        fileName={fileName ?? 'Backup file'}
+        sizeBytes={encryptedBackup.extractedSizeBytes}
+        isEncrypted
       />
       <Button
         label="Choose another file"

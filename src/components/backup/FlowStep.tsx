@@ -1,13 +1,11 @@
 import { ReactNode } from 'react';
 import { ERROR_MESSAGES } from '../../constants/errorMessages';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { stopFlowJob } from '../../store/backupFlowThunks';
-import { FlowName } from '../../store/backupSlice';
+import { FlowName, updateFlow } from '../../store/backupSlice';
 import { Banner } from '../ui/Banner';
-import { EmptyState } from '../ui/EmptyState';
-import { ProgressCard } from '../ui/ProgressCard';
 import { ScreenBody } from '../ui/ScreenBody';
 import { ScreenFooter } from '../ui/ScreenFooter';
+import { FlowProgress } from './FlowProgress';
 
 const FLOW_ERROR_MESSAGES = {
   ...ERROR_MESSAGES,
@@ -29,28 +27,21 @@ export function FlowStep({ flowName, jobTitle, action, children }: FlowStepProps
   const { percent, errorCode } = useAppSelector(state => state.backup[flowName]);
 
   if (percent !== null) {
-    return (
-      <>
-        <EmptyState
-          illustration={flowName === 'originals' ? 'evidence' : 'lock'}
-          title={jobTitle}
-          message="Keep Daybinder open. With many photos or videos, this can take a few minutes."
-        />
-        <ScreenFooter>
-          <ProgressCard
-            label={`${percent}% done`}
-            fraction={percent / 100}
-            onStop={() => dispatch(stopFlowJob(flowName))}
-          />
-        </ScreenFooter>
-      </>
-    );
+    return <FlowProgress flowName={flowName} title={jobTitle} percent={percent} />;
   }
+  // DecryptBackupStep shows a wrong passphrase beside its field.
+  const hasErrorBanner = errorCode !== null && errorCode !== 'wrongPassphrase';
   return (
     <>
       <ScreenBody>{children}</ScreenBody>
       <ScreenFooter>
-        {errorCode !== null && <Banner tone="danger" message={FLOW_ERROR_MESSAGES[errorCode]} />}
+        {hasErrorBanner && (
+          <Banner
+            tone="danger"
+            message={FLOW_ERROR_MESSAGES[errorCode]}
+            onDismiss={() => dispatch(updateFlow({ flowName, errorCode: null }))}
+          />
+        )}
         {action}
       </ScreenFooter>
     </>

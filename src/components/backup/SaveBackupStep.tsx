@@ -34,15 +34,9 @@ const HEADINGS = {
 export function SaveBackupStep({ step }: { step: CreatedBackupStep }): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const shareArchive = useShareArchive();
+  const shareBackup = useShareArchive('backup', step);
   const showOutcome = useOutcomeToast();
   const [confirmBackupSaved] = useConfirmBackupSavedMutation();
-
-  async function shareBackup(): Promise<void> {
-    if (await shareArchive(step.archive)) {
-      dispatch(updateFlow({ flowName: 'backup', step: { ...step, name: 'shared' } }));
-    }
-  }
 
   async function confirmSaved(): Promise<void> {
     if (await showOutcome(confirmBackupSaved(step.contents).unwrap())) {
@@ -59,7 +53,7 @@ export function SaveBackupStep({ step }: { step: CreatedBackupStep }): ReactNode
       </ScreenBody>
       <ScreenFooter>
         {step.name === 'ready' && (
-          <Button label="Save backup file" icon="export-variant" onPress={shareBackup} />
+          <Button label="Save backup file" icon="share-variant-outline" onPress={shareBackup} />
         )}
         {step.name === 'shared' && (
           <>

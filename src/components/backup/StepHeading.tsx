@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing } from '../../theme/metrics';
+import { useIsShortScreen } from '../lock/useIsShortScreen';
 import { AppText } from '../ui/AppText';
 import { Icon, IconName } from '../ui/Icon';
 
@@ -17,12 +18,15 @@ interface StepHeadingProps {
 /** The steps of a flow share one screen, so each announces its title to screen readers. */
 export function StepHeading({ icon, title, message }: StepHeadingProps): ReactNode {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   useAnnouncement(title);
   return (
     <View style={styles.heading}>
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size={30} color="primary" />
-      </View>
+      {!isShortScreen && (
+        <View style={styles.iconCircle}>
+          <Icon name={icon} size={30} color="primary" />
+        </View>
+      )}
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>

@@ -26,6 +26,11 @@ export function OriginalsContents({ plan }: { plan: OriginalsPlan }): ReactNode 
   return (
     <Section title="In the ZIP file">
       <RowGroup>
+        <ListRow
+          title="Total size"
+          subtitle="With a list of SHA-256 hashes"
+          trailing={<AppText variant="heading">{formatBytes(totalBytes)}</AppText>}
+        />
         {groups
           .filter(({ files }) => files.length > 0)
           .map(({ icon, noun, files }) => (
@@ -36,11 +41,6 @@ export function OriginalsContents({ plan }: { plan: OriginalsPlan }): ReactNode 
               value={formatBytes(sumSizeBytes(files))}
             />
           ))}
-        <ListRow icon="fingerprint" title="A list of their SHA-256 hashes" />
-        <ListRow
-          title="Total size"
-          trailing={<AppText variant="heading">{formatBytes(totalBytes)}</AppText>}
-        />
       </RowGroup>
     </Section>
   );

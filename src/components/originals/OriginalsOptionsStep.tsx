@@ -47,7 +47,7 @@ export function OriginalsOptionsStep({ reportId, plan }: OriginalsOptionsStepPro
         <SwitchRow
           icon="lock-outline"
           title="Protect with a password"
-          subtitle="Opens with 7-Zip, Keka or a similar program"
+          subtitle="Needs a program such as 7-Zip"
           isOn={hasPassword}
           onChange={setHasPassword}
         />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ReactNode } from 'react';
-import { OriginalsArchive } from '../../types/backup';
+import { CreatedOriginalsStep } from '../../store/backupSlice';
 import { ArchiveCard } from '../backup/ArchiveCard';
 import { ProblemList } from '../backup/ProblemList';
 import { StepHeading } from '../backup/StepHeading';
@@ -12,10 +12,10 @@ import { ScreenFooter } from '../ui/ScreenFooter';
 
 const TYPICAL_EMAIL_LIMIT_BYTES = 20_000_000;
 
-export function ShareOriginalsStep({ originals }: { originals: OriginalsArchive }): ReactNode {
-  const { archive, isEncrypted, problems } = originals;
+export function ShareOriginalsStep({ step }: { step: CreatedOriginalsStep }): ReactNode {
+  const { archive, isEncrypted, problems } = step;
   const navigation = useNavigation();
-  const shareArchive = useShareArchive();
+  const shareArchive = useShareArchive('originals', step);
 
   return (
     <>
@@ -32,11 +32,7 @@ export function ShareOriginalsStep({ originals }: { originals: OriginalsArchive 
         <ProblemList problems={problems} />
       </ScreenBody>
       <ScreenFooter>
-        <Button
-          label="Share ZIP file"
-          icon="export-variant"
-          onPress={() => shareArchive(archive)}
-        />
+        <Button label="Share ZIP file" icon="share-variant-outline" onPress={shareArchive} />
         <Button label="Done" variant="text" onPress={navigation.goBack} />
       </ScreenFooter>
     </>

@@ -34,7 +34,7 @@ function RecoveryRestoreContent(): ReactNode {
       <ScreenHeader title="Restore" exitKind="close" onExit={exitAndRestart} />
       <RestoreSteps
         existingCaseIds={[]}
-        reviewNotice="The data that could not be opened is set aside on this phone, not deleted. Afterwards, you set up your lock again."
+        reviewNotice="Daybinder will show only what this backup holds, and ask you to set up the lock again. The data that could not be opened is set aside on this phone, not deleted."
         onRestore={request => dispatch(startRecoveryRestore(request))}
         onDone={exitAndRestart}
       />

@@ -14,8 +14,8 @@ export function ShareOriginalsScreen({ route }: ScreenProps<'ShareOriginals'>): 
 
   return (
     <FlowScreen flowName="originals" title="Share with original files">
-      {step.name === 'ready' && step.reportId === reportId ? (
-        <ShareOriginalsStep originals={step} />
+      {step.name !== 'start' && step.reportId === reportId ? (
+        <ShareOriginalsStep step={step} />
       ) : (
         <QueryView query={planQuery}>
           {plan => <OriginalsOptionsStep reportId={reportId} plan={plan} />}
