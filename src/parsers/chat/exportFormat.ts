@@ -1,5 +1,5 @@
 import { HEADER_LAYOUTS } from './headerLayouts';
-import { createHeaderScanner, haveSameFormat, Header } from './headers';
+import { createHeaderReader, findNextLineOffset, haveSameFormat, Header } from './headers';
 import { createBodyParser, MessageBody } from './messageBody';
 import { hasNoticePhrase, isOpeningNotice } from './notices';
 
@@ -36,13 +36,18 @@ export function convertCarriageReturns(text: string): string {
 }
 
 function listSampleLines(sample: string): SampleLine[] {
-  const scanner = createHeaderScanner(sample, HEADER_LAYOUTS);
+  const readers = HEADER_LAYOUTS.map(layout => createHeaderReader(sample, { layout }));
   const parseBody = createBodyParser(new Set());
   const lines: SampleLine[] = [];
-  while (scanner.offset < sample.length && lines.length < MAX_SAMPLE_HEADER_COUNT) {
-    const header = scanner.scanLine();
+  let offset = 0;
+  while (offset < sample.length && lines.length < MAX_SAMPLE_HEADER_COUNT) {
+    const header = readers.reduce<Header | null>(
+      (found, readHeader) => found ?? readHeader(offset),
+      null,
+    );
+    offset = findNextLineOffset(sample, offset);
     if (header !== null) {
-      lines.push({ header, ...parseBody(sample.slice(header.bodyOffset, scanner.offset)) });
+      lines.push({ header, ...parseBody(sample.slice(header.bodyOffset, offset)) });
     }
   }
   return lines;

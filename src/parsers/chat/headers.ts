@@ -13,19 +13,35 @@ export interface Header {
   layout: HeaderLayout;
 }
 
-export interface HeaderScanner {
-  /** The offset of the next line. It equals the text's length after the last line. */
-  offset: number;
-  /** Advances by one line and returns that line's header, if it has one. */
-  scanLine(): Header | null;
+/** Returns the text's length after the last line. */
+export function findNextLineOffset(text: string, lineOffset: number): number {
+  return text.indexOf('\n', lineOffset) + 1 || text.length;
 }
 
-export function createHeaderScanner(text: string, layouts: HeaderLayout[]): HeaderScanner {
-  const parseDate = memoizeParser(parseWrittenDate);
-  const parseTime = memoizeParser(parseWrittenTime);
+function createPartParser<Part extends { format: string }>(
+  parsePart: (text: string) => Part | null,
+  requiredFormat: string | undefined,
+): (text: string) => Part | null {
+  return memoizeParser(text => {
+    const part = parsePart(text);
+    return requiredFormat === undefined || part?.format === requiredFormat ? part : null;
+  });
+}
 
-  function readHeader(lineOffset: number, layout: HeaderLayout): Header | null {
-    const { pattern, groups } = layout;
+/**
+ * Returns a function that reads the header of the line at an offset, or gives null. When `format`
+ * has a date and a time, only headers in their formats are read.
+ */
+export function createHeaderReader(
+  text: string,
+  format: Pick<Header, 'layout'> & Partial<Pick<Header, 'date' | 'time'>>,
+): (lineOffset: number) => Header | null {
+  const { layout } = format;
+  const { pattern, groups } = layout;
+  const parseDate = createPartParser(parseWrittenDate, format.date?.format);
+  const parseTime = createPartParser(parseWrittenTime, format.time?.format);
+
+  return lineOffset => {
     pattern.lastIndex = lineOffset;
     const match = pattern.exec(text);
     if (match === null) {
@@ -34,22 +50,7 @@ export function createHeaderScanner(text: string, layouts: HeaderLayout[]): Head
     const date = parseDate(match[groups.date]);
     const time = parseTime(match[groups.clock] + match[groups.suffix]);
     return date && time && { lineOffset, bodyOffset: pattern.lastIndex, date, time, layout };
-  }
-
-  const scanner: HeaderScanner = {
-    offset: 0,
-    scanLine() {
-      const lineOffset = scanner.offset;
-      const lineEnd = text.indexOf('\n', lineOffset);
-      scanner.offset = lineEnd === -1 ? text.length : lineEnd + 1;
-      let header: Header | null = null;
-      for (let index = 0; header === null && index < layouts.length; index += 1) {
-        header = readHeader(lineOffset, layouts[index]);
-      }
-      return header;
-    },
   };
-  return scanner;
 }
 
 export function haveSameFormat(first: Header, second: Header): boolean {

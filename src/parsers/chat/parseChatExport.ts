@@ -7,7 +7,7 @@ import { throwIfAborted, yieldToEventLoop } from '../../utils/async';
 import { createAttachmentFinder } from './archiveEntries';
 import { decideDateOrder } from './dateOrder';
 import { convertCarriageReturns, detectExportFormat } from './exportFormat';
-import { createHeaderScanner, haveSameFormat, Header } from './headers';
+import { createHeaderReader, findNextLineOffset, Header } from './headers';
 import { createBodyParser } from './messageBody';
 import { getSentAt, listOwnDates, removePastedHeaders } from './pastedHeaders';
 
@@ -42,18 +42,20 @@ async function scanHeaders(
   firstHeader: Header,
   { signal, onProgress }: JobOptions,
 ): Promise<Header[]> {
-  const scanner = createHeaderScanner(text, [firstHeader.layout]);
+  const readHeader = createHeaderReader(text, firstHeader);
   const headers: Header[] = [];
-  for (let lineCount = 1; scanner.offset < text.length; lineCount += 1) {
-    const header = scanner.scanLine();
-    if (header !== null && haveSameFormat(header, firstHeader)) {
+  let offset = 0;
+  for (let lineCount = 1; offset < text.length; lineCount += 1) {
+    const header = readHeader(offset);
+    offset = findNextLineOffset(text, offset);
+    if (header !== null) {
       headers.push(header);
     }
     if (lineCount % LINES_PER_STEP === 0) {
       if (headers.length > MAX_CHAT_MESSAGE_COUNT) {
         break;
       }
-      onProgress?.({ completed: scanner.offset, total: text.length });
+      onProgress?.({ completed: offset, total: text.length });
       await yieldToEventLoop();
       throwIfAborted(signal);
     }
