@@ -58,13 +58,20 @@ export function updateEvidence(
   return updateRow(executor, 'evidence', evidenceId, changes);
 }
 
-/** Passages, chat messages and event links are removed by cascade. */
+/** Chat messages and event links are removed by cascade. */
 export function deleteEvidenceRows(transaction: SqlExecutor, evidenceIds: string[]): Promise<void> {
-  return runBulkDeletion(transaction, ['evidence'], () =>
-    transaction.execute('DELETE FROM evidence WHERE id IN (SELECT value FROM json_each(?))', [
-      JSON.stringify(evidenceIds),
-    ]),
-  );
+  const parameters = [JSON.stringify(evidenceIds)];
+  return runBulkDeletion(transaction, ['evidence'], async () => {
+    // All passages go first, so that their search index is merged once and not for each item.
+    await transaction.execute(
+      'DELETE FROM evidence_passages WHERE evidence_id IN (SELECT value FROM json_each(?))',
+      parameters,
+    );
+    await transaction.execute(
+      'DELETE FROM evidence WHERE id IN (SELECT value FROM json_each(?))',
+      parameters,
+    );
+  });
 }
 
 /** Returns the case's tags, most used first. */

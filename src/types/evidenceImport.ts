@@ -26,7 +26,7 @@ export const pendingImportSchema = z.object({
   id: z.string(),
   caseId: z.string(),
   source: z.enum(['file', 'camera', 'pastedText']),
-  /** The camera's temporary file, which is the only copy of the photo. */
+  /** The path of the camera's temporary file, which is the only copy of the photo. */
   cameraUri: z.string().nullable(),
   fileName: z.string().nullable(),
   startedAt: timestampSchema,

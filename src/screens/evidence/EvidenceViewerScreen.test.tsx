@@ -71,9 +71,22 @@ test('lists the event that "Add to timeline" creates', async () => {
   await pressControl('Add to timeline');
   await pressControl('Save event');
 
+  await screen.findByRole('button', { name: 'Add to timeline' });
   expect(await screen.findByRole('button', { name: 'Mar 4, 2026' })).toHaveTextContent(
     /Letter 2026-03-04/,
   );
+});
+
+test('stops a video when another screen covers the viewer', async () => {
+  await importTestFile(app, 'Garage.mp4');
+  await renderCaseSection(app, 'Evidence');
+  await pressControl(/^Garage, E-3/);
+  await screen.findByTestId('VideoView');
+
+  await pressControl('Edit details');
+
+  await screen.findByText('Edit E-3');
+  expect(screen.queryByTestId('VideoView', { includeHiddenElements: true })).toBeNull();
 });
 
 test('shares the original under its own name after the legal reminder', async () => {

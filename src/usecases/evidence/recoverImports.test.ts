@@ -89,8 +89,8 @@ async function listOutcomesOfEachStep(mode: FaultMode, isCameraPhoto: boolean) {
   }
 }
 
-async function killAfterCopy(app: EvidenceFixture) {
-  const pending: PendingImport = {
+function buildPendingImport(app: EvidenceFixture): PendingImport {
+  return {
     id: 'interrupted',
     caseId: app.caseId,
     source: 'file',
@@ -100,6 +100,10 @@ async function killAfterCopy(app: EvidenceFixture) {
     startedAt: app.clock.now(),
     recoveryCount: 0,
   };
+}
+
+async function killAfterCopy(app: EvidenceFixture) {
+  const pending = buildPendingImport(app);
   const photo = await createImage();
   await insertPendingImport(app.database, pending);
   await copyOriginal(app.fileStore, pending, path => app.fileStore.writeBytes(path, photo));
@@ -138,6 +142,21 @@ test('a camera photo survives a kill at any step after its import is recorded', 
     .filter(({ wasPending }) => wasPending)
     .map(({ itemCount }) => itemCount);
   expect(new Set(itemCounts)).toEqual(new Set([1]));
+});
+
+test('a camera photo survives a failed recovery', async () => {
+  const app = await createCaseFixture();
+  const cameraUri = writePickedFile(app, 'capture.jpg', await createImage()).uri;
+  await insertPendingImport(app.database, {
+    ...buildPendingImport(app),
+    source: 'camera',
+    cameraUri,
+  });
+  jest.spyOn(app.fileStore, 'copyFile').mockRejectedValueOnce(new Error('EIO'));
+
+  const { database, caseId } = await restartApp(await restartApp(app));
+
+  expect(await listEvidence(database, { caseId })).toHaveLength(1);
 });
 
 test('a whole copy becomes evidence with its name and date', async () => {

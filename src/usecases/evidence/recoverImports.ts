@@ -5,7 +5,6 @@ import {
 } from '../../repositories/pendingImportRepository';
 import { AppDependencies } from '../../types/dependencies';
 import { PendingImport } from '../../types/evidenceImport';
-import { getErrorCode } from '../../utils/errors';
 import { logError } from '../../utils/logger';
 import { assertFreeSpace } from '../files/assertFreeSpace';
 import { commitImport, CopiedImport } from './commitImport';
@@ -18,21 +17,18 @@ async function copyCameraPhoto(
   dependencies: AppDependencies,
   pending: PendingImport,
 ): Promise<string | null> {
-  const { fileStore, pickers } = dependencies;
-  if (pending.cameraUri === null) {
+  const { fileStore } = dependencies;
+  const { cameraUri } = pending;
+  if (cameraUri === null || !(await fileStore.exists(cameraUri))) {
     return null;
   }
-  const photo = { uri: pending.cameraUri, fileName: null, sizeBytes: null };
-  await deleteImportFiles(dependencies, pending);
-  await assertFreeSpace(fileStore, 0);
-  try {
-    return await copyOriginal(fileStore, pending, path => pickers.copyPickedFile(photo, path));
-  } catch (error) {
-    if (['fileUnreadable', 'fileEmpty'].includes(getErrorCode(error))) {
-      return null;
-    }
-    throw error;
+  const sizeBytes = await fileStore.getFileSize(cameraUri);
+  if (sizeBytes === 0) {
+    return null;
   }
+  await deleteImportFiles(dependencies, pending);
+  await assertFreeSpace(fileStore, sizeBytes);
+  return copyOriginal(fileStore, pending, path => fileStore.copyFile(cameraUri, path));
 }
 
 async function commitRecoveredCopy(

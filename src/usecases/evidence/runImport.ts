@@ -3,7 +3,6 @@ import { getCase } from '../../repositories/caseRepository';
 import { getEvidence } from '../../repositories/evidenceRepository';
 import { insertPendingImport } from '../../repositories/pendingImportRepository';
 import { AppDependencies } from '../../types/dependencies';
-import { EvidenceItem } from '../../types/evidence';
 import { ImportRequest, ImportResult, PendingImport } from '../../types/evidenceImport';
 import { JobOptions } from '../../types/jobs';
 import { throwIfAborted } from '../../utils/async';
@@ -61,15 +60,20 @@ async function storeFile(
 /** A failure does not fail the import: the chat stays `pending` and resumes when it is opened. */
 async function indexChat(
   dependencies: AppDependencies,
-  item: EvidenceItem,
+  result: ImportResult,
   options: JobOptions,
-): Promise<EvidenceItem> {
+): Promise<ImportResult> {
+  const evidenceId = result.item.id;
   try {
-    await indexChatExport(dependencies, { evidenceId: item.id }, options);
-    return await getEvidence(dependencies.database, item.id);
+    const chatStatus = await indexChatExport(dependencies, { evidenceId }, options);
+    return {
+      ...result,
+      item: await getEvidence(dependencies.database, evidenceId),
+      warningCode: chatStatus === 'ambiguousDateOrder' ? 'chatDateOrderNeeded' : null,
+    };
   } catch (error) {
     logError('indexChatExport', error);
-    return item;
+    return result;
   }
 }
 
@@ -88,6 +92,6 @@ export async function runImport(
 
   const result = await storeFile(dependencies, input, options);
   return result.status === 'added' && result.item.chatStatus === 'pending'
-    ? { ...result, item: await indexChat(dependencies, result.item, options) }
+    ? indexChat(dependencies, result, options)
     : result;
 }

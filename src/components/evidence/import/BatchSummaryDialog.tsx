@@ -90,7 +90,7 @@ export function BatchSummaryDialog({ batch }: { batch: ImportBatch }): ReactNode
           icon="information-outline"
           color="warning"
           count={warnings.length}
-          outcome="added but not fully readable"
+          outcome="added with a warning"
         />
       )}
       <FileProblemList problems={warnings} />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { ReactNode, useState } from 'react';
 import { useServices } from '../../../context/ServicesContext';
 import { UnsupportedFileNotice } from './UnsupportedFileNotice';
@@ -5,9 +6,15 @@ import { UnsupportedFileNotice } from './UnsupportedFileNotice';
 export function VideoPreview({ path }: { path: string }): ReactNode {
   const { fileStore, views } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
-  return hasFailed ? (
-    <UnsupportedFileNotice kind="video" />
-  ) : (
-    <views.VideoView url={fileStore.getFileUrl(path)} onError={() => setHasFailed(true)} />
+  // A covered screen stays mounted, and its video would keep playing.
+  const isFocused = useIsFocused();
+
+  if (hasFailed) {
+    return <UnsupportedFileNotice kind="video" />;
+  }
+  return (
+    isFocused && (
+      <views.VideoView url={fileStore.getFileUrl(path)} onError={() => setHasFailed(true)} />
+    )
   );
 }

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { ReactNode } from 'react';
 import { useServices } from '../../../context/ServicesContext';
 import { EvidenceItem } from '../../../types/evidence';
@@ -22,7 +22,6 @@ export function EvidenceContent({
   initialPassageIndex,
 }: EvidenceContentProps): ReactNode {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { fileStore } = useServices();
 
   if (opensAsConversation(item.chatStatus)) {
@@ -46,10 +45,6 @@ export function EvidenceContent({
         message="The details you saved for this item are still here."
       />
     );
-  }
-  // A covered screen stays mounted, and its video would keep playing.
-  if (item.kind === 'video' && !isFocused) {
-    return null;
   }
   return (
     <FilePreview
