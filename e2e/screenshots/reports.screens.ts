@@ -97,6 +97,6 @@ test('errors, progress and volumes', async ({ page }) => {
   await captureScreen(page, 'report-progress');
   await getButton(page, 'Back').click();
   await captureScreen(page, 'reports-list');
-  await getButton(page, 'Report menu').first().click();
+  await getButton(page, 'Report menu').last().click();
   await captureScreen(page, 'report-menu');
 });

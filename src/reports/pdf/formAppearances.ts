@@ -1,5 +1,6 @@
 import {
   PDFBool,
+  PDFDict,
   PDFDocument,
   PDFDropdown,
   PDFField,
@@ -10,7 +11,8 @@ import {
   PDFString,
   PDFTextField,
 } from '@cantoo/pdf-lib';
-import { getDictionary, getEntry } from './dictionaries';
+import { findAppearance } from './appearances';
+import { getDictionary, getEntry, getName } from './dictionaries';
 
 const FONT_SIZE_PATTERN = /([\d.]+)\s+Tf/;
 /** pdf-lib clips a value this far inside the top and bottom edges together. */
@@ -24,6 +26,13 @@ function getValueText({ acroField }: PDFField): string {
 function showsText(field: PDFField): boolean {
   return (
     field instanceof PDFTextField || field instanceof PDFDropdown || field instanceof PDFOptionList
+  );
+}
+
+/** An unchecked box need not have an appearance for its Off state. */
+function lacksAppearance(widget: PDFDict): boolean {
+  return (
+    !getDictionary(widget, 'AP') || (!findAppearance(widget) && getName(widget, 'AS') !== 'Off')
   );
 }
 
@@ -73,7 +82,7 @@ export async function generateFormAppearances(document: PDFDocument): Promise<vo
   for (const field of form.getFields()) {
     const needsAppearance =
       (areAppearancesStale && showsText(field)) ||
-      field.acroField.getWidgets().some(({ dict }) => !getDictionary(dict, 'AP'));
+      field.acroField.getWidgets().some(({ dict }) => lacksAppearance(dict));
     if (needsAppearance && !drawAppearance(field, form.getDefaultFont()) && getValueText(field)) {
       convertToFreeText(field);
     }

@@ -50,7 +50,7 @@ function ReportPreview({ report, onExit }: { report: Report; onExit(): void }): 
         <EmptyState
           illustration="reports"
           title="Making your report"
-          message="You can use the rest of Daybinder meanwhile. Keep the app open until it is done."
+          message="Keep Daybinder open. You can use the rest of the app meanwhile."
         >
           <View style={styles.progress}>
             <ProgressCard {...progress} onStop={stopAndExit} />
@@ -61,7 +61,7 @@ function ReportPreview({ report, onExit }: { report: Report; onExit(): void }): 
         <EmptyState
           illustration="error"
           title={failureReason ?? 'This report failed'}
-          message="No file was made, and everything in your case is safe. Retry uses the same choices."
+          message="No file was made, and your case is safe. Retry uses the same choices."
         >
           <Button label="Retry" icon="refresh" onPress={retryJob} />
         </EmptyState>
