@@ -1,7 +1,14 @@
 import { Page } from '@playwright/test';
+import { MAX_TEXT_SIZE_BYTES } from '../../src/constants/evidenceLimits';
 import { createImage, createPdf } from '../../test/fixtures/evidenceFiles';
 import { getButton, getVisibleText, openSample, openSection } from '../support/app';
-import { clearFaults, injectFault, sendIncomingFile, setDeviceSettings } from '../support/device';
+import {
+  clearFaults,
+  injectFault,
+  pickFiles,
+  sendIncomingFile,
+  setDeviceSettings,
+} from '../support/device';
 import { addAndOpenDocument, addDocuments, openEmptyEvidenceSection } from '../support/evidence';
 import { test } from '../support/test';
 import { captureScreen } from './captureScreen';
@@ -128,4 +135,25 @@ test('evidence interruptions', async ({ page }) => {
 
   await sendIncomingFile(page, 'Bank statement.pdf', await createPdf());
   await captureScreen(page, 'evidence-incoming');
+});
+
+test('evidence limits', async ({ page }) => {
+  await openEmptyEvidenceSection(page);
+  await injectFault(page, { methodName: 'hashFile', mode: 'reject' });
+  await getButton(page, 'Add evidence').click();
+  await pickFiles(getButton(page, /^Take photo/), {
+    name: 'capture.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await createImage(),
+  });
+  await getButton(page, 'Discard photo').waitFor();
+  await captureScreen(page, 'evidence-camera-failure');
+  await getButton(page, 'Discard photo').click();
+  await clearFaults(page);
+
+  await addDocuments(page, { 'Call history.log': Buffer.alloc(MAX_TEXT_SIZE_BYTES + 1, 'call\n') });
+  await getButton(page, 'Done').click();
+  await getVisibleText(page, 'Call history').click();
+  await getVisibleText(page, 'This text is too long to show').waitFor();
+  await captureScreen(page, 'evidence-viewer-long-text');
 });
