@@ -13,7 +13,7 @@ import { createBlankPagePrinter } from './blankPagePrinter';
 import { Fault } from './faultInjector';
 import { createJsonArchiver } from './jsonArchiver';
 import { createModel, Model } from './model';
-import { buildFaultlessStep, Device, runSequence, Step } from './runSequence';
+import { Device, runSequence, Step } from './runSequence';
 
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const SEQUENCE_COUNT = Number(process.env.FAULT_SEQUENCE_COUNT ?? 60);
@@ -62,6 +62,10 @@ function createDevice(directory: string, secrets: Map<SecretName, string>, model
   services.htmlPrinter = createBlankPagePrinter(services.fileStore.cacheDirectory);
   reduceKeyDerivationCost(services);
   return { services, model, backupPath: join(directory, 'backup.zip') };
+}
+
+function buildFaultlessStep(actionName: ActionName): Step {
+  return { actionName, choice: 0, fault: null, shouldRestart: false, launchFaults: [] };
 }
 
 async function writeInitialData(device: Device) {

@@ -29,10 +29,6 @@ export interface Step {
   launchFaults: Fault[];
 }
 
-export function buildFaultlessStep(actionName: ActionName): Step {
-  return { actionName, choice: 0, fault: null, shouldRestart: false, launchFaults: [] };
-}
-
 function isAssertionError(error: unknown) {
   return typeof error === 'object' && error !== null && 'matcherResult' in error;
 }

@@ -12,5 +12,4 @@ export const ACTIONS = {
 
 export type ActionName = keyof typeof ACTIONS;
 
-/** In this order, every action finds the records that it needs. */
 export const ACTION_NAMES = Object.keys(ACTIONS) as ActionName[];
