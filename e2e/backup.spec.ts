@@ -7,6 +7,7 @@ import {
   chooseBackupFile,
   downloadArchive,
   generateDefaultReport,
+  JOB_TIMEOUT_MS,
   openShareOriginals,
   submitNewPassphrase,
   submitPassphrase,
@@ -39,8 +40,8 @@ test('backs up, deletes all data and restores', async ({ page }) => {
   await getButton(page, 'Restore from a backup file').click();
   await chooseBackupFile(page, backupPath);
   await submitPassphrase(page);
-  await getButton(page, 'Restore 2 cases').click();
-  await getButton(page, 'Done').click();
+  await getButton(page, 'Restore 2 cases').click({ timeout: JOB_TIMEOUT_MS });
+  await getButton(page, 'Done').click({ timeout: JOB_TIMEOUT_MS });
 
   expect(expectedCards).toHaveLength(2);
   await expect.poll(() => readCaseCards(page)).toEqual(expectedCards);

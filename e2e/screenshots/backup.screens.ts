@@ -12,6 +12,7 @@ import {
   chooseBackupFile,
   downloadArchive,
   generateDefaultReport,
+  JOB_TIMEOUT_MS,
   openShareOriginals,
   submitNewPassphrase,
   submitPassphrase,
@@ -22,7 +23,7 @@ import { test } from '../support/test';
 import { captureScreen } from './captureScreen';
 
 async function captureWhenShown(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await getVisibleText(page, text).first().waitFor({ timeout: 120_000 });
+  await getVisibleText(page, text).first().waitFor({ timeout: JOB_TIMEOUT_MS });
   await captureScreen(page, name);
 }
 

@@ -13,7 +13,7 @@ import {
   createFilledCaseFixture,
 } from '../../../test/fixtures/backupRecords';
 import { BACKUP_TABLES } from '../../repositories/backupTables';
-import { listCases } from '../../repositories/caseRepository';
+import { deleteCaseRow, listCases } from '../../repositories/caseRepository';
 import { insertEvent } from '../../repositories/eventRepository';
 import { RECORD_ID_PATTERN } from '../../types/backupFormat';
 import { deleteCase } from '../cases/deleteCase';
@@ -100,6 +100,17 @@ test('adds nothing of a skipped case', async () => {
   await restoreBackup(app, { ...review, caseIds: [] });
 
   expect(await dumpStoredData(app)).toEqual(emptyData);
+});
+
+test('keeps the files in a case directory that no row names', async () => {
+  const app = await createFilledCaseFixture();
+  const path = await saveBackupFile(app);
+  const { fileUri, sha256 } = await addRecording(app, 'After the backup');
+  await deleteCaseRow(app.database, app.caseId);
+
+  await restoreBackupFile(app, path);
+
+  expect((await dumpStoredData(app)).fileHashes[fileUri]).toBe(sha256);
 });
 
 describe('keeping both', () => {
