@@ -3,7 +3,7 @@ import { markup, Markup, MarkupValue } from './markup';
 
 // Android aborts a print call after 30 s, so a long table is printed in batches.
 export const MAX_ROWS_PER_PRINT = 500;
-const MAX_LINES_PER_PRINT = 3000;
+const MAX_LINES_PER_PRINT = 4000;
 
 /** A taller row may continue on the next page instead of leaving a large gap above it. */
 const MAX_SHORT_ROW_LINES = 15;
