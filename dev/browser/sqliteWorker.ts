@@ -14,8 +14,12 @@ async function handleRequest(request: SqliteRequest): Promise<SqlRow[]> {
   switch (request.type) {
     case 'open':
       database = new (await initializeSqlite()).oo1.OpfsDb(request.path);
-      // OPFS has no shared memory, so WAL works only under an exclusive lock.
-      return database.selectObjects('PRAGMA locking_mode = EXCLUSIVE');
+      // OPFS has no shared memory, so WAL needs an exclusive lock before the first read.
+      database.exec('PRAGMA locking_mode = EXCLUSIVE');
+      // Each page is a round trip to another worker, so large pages speed up large imports.
+      database.exec('PRAGMA page_size = 32768; PRAGMA cache_size = -65536');
+      database.exec('PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 100');
+      return [];
     case 'execute':
       // An empty array is rejected for a statement without parameters.
       return database.selectObjects(
