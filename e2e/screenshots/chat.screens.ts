@@ -2,7 +2,7 @@ import { AMBIGUOUS_CHAT, buildLongChat } from '../../test/fixtures/chatFixture';
 import { getButton, getVisibleText, openSample, openSection } from '../support/app';
 import { buildMediaChat, getMessage } from '../support/chat';
 import { clearFaults, injectFault, setDeviceSettings } from '../support/device';
-import { addAndOpenDocument, openEmptyEvidenceSection } from '../support/evidence';
+import { addAndOpenDocument, addDocuments, openEmptyEvidenceSection } from '../support/evidence';
 import { test } from '../support/test';
 import { captureScreen } from './captureScreen';
 
@@ -55,7 +55,9 @@ test('chat attachments', async ({ page }) => {
 
 test('chat indexing', async ({ page }) => {
   await openEmptyEvidenceSection(page);
-  await addAndOpenDocument(page, 'Chat with Sam.txt', `${AMBIGUOUS_CHAT}\n`.repeat(2_000));
+  await addDocuments(page, { 'Chat with Sam.txt': `${AMBIGUOUS_CHAT}\n`.repeat(2_000) });
+  await getButton(page, 'Done').click();
+  await getButton(page, /^Chat with Sam, E-/).click();
   await captureScreen(page, 'chat-date-order');
 
   await injectFault(page, {
@@ -74,7 +76,9 @@ test('chat indexing', async ({ page }) => {
   await captureScreen(page, 'chat-indexing-error');
   await setDeviceSettings(page, { isStorageFull: false });
   await getButton(page, 'Try again').click();
-  await getButton(page, 'Search this chat').waitFor();
+  await getButton(page, /Jump to date$/).click();
+  await getButton(page, /^Last message/).click();
+  await captureScreen(page, 'chat-pinned-day');
   await getButton(page, 'Chat options').click();
   await captureScreen(page, 'chat-options');
 });

@@ -10,6 +10,9 @@ import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+// The toolbar does not scroll, so larger dates would take the messages' space.
+const MAX_PERIOD_FONT_SCALE = 1.5;
+
 interface ChatToolbarProps {
   summary: ChatSummary;
   isPlainText: boolean;
@@ -40,7 +43,12 @@ export function ChatToolbar({
         <Icon name="calendar-search" size={20} color="primary" />
         <View style={styles.periodLabel}>
           {periodParts.map(part => (
-            <AppText key={part} variant="smallMedium" color="primary">
+            <AppText
+              key={part}
+              variant="smallMedium"
+              color="primary"
+              maxFontSizeMultiplier={MAX_PERIOD_FONT_SCALE}
+            >
               {part}
             </AppText>
           ))}

@@ -72,8 +72,10 @@ function LoadedMessageList({
   const [pinnedDate, setPinnedDate] = useState<LocalDate | null>(null);
 
   function updatePinnedDate({ viewableItems }: { viewableItems: ViewToken<ChatMessage>[] }): void {
-    const topMessage = viewableItems.at(0)?.item;
-    setPinnedDate(topMessage?.startsDay === false ? splitSentAt(topMessage.sentAt).date : null);
+    const topMessages = viewableItems.slice(0, 2).map(token => token.item);
+    // The pinned label would cover a day's own label this close to the top.
+    const isPinned = topMessages.length > 0 && !topMessages.some(message => message.startsDay);
+    setPinnedDate(isPinned ? splitSentAt(topMessages[0].sentAt).date : null);
   }
 
   return (
