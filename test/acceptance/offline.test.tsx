@@ -140,7 +140,7 @@ describe('acceptance check 11: with the network APIs set to throw', () => {
     await renderCasesScreen(app);
 
     await pressControl('Restore from a backup file');
-    await pressControl('Choose backup file');
+    await pressControl('Choose the file');
     await enterText('Passphrase', TEST_PASSPHRASE);
     await pressControl('Open backup');
     await pressControl(/^Restore/);
