@@ -51,7 +51,7 @@ test('shows the message count, the period and each day', async () => {
 
   expect(await screen.findByText('Friday, Dec 4, 2026')).toBeVisible();
   expect(screen.getByText('E-1 · 5 messages')).toBeVisible();
-  expect(screen.getByText('Nov 30, 2026 – Dec 4, 2026')).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Nov 30, 2026 – Dec 4, 2026/ })).toBeVisible();
 });
 
 test('shows the plain text with one tap', async () => {
