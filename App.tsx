@@ -48,7 +48,7 @@ function StartupContent({ state }: { state: StartupState }): ReactNode {
     case 'failed':
       return (
         <OverlayProvider>
-          <StartupErrorScreen />
+          <StartupErrorScreen errorCode={state.errorCode} />
         </OverlayProvider>
       );
     case 'ready':

@@ -1,12 +1,16 @@
 import { useEffect, useReducer, useState } from 'react';
+import { ErrorCode } from '../constants/errorMessages';
 import { AppStore, createStore } from '../store/createStore';
 import { AppDependencies, AppServices } from '../types/dependencies';
 import { startApp } from '../usecases/startup/startApp';
 import { createTaskQueue } from '../utils/async';
+import { getErrorCode } from '../utils/errors';
 import { logError } from '../utils/logger';
 
 export type StartupState =
-  { status: 'loading' } | { status: 'failed' } | { status: 'ready'; store: AppStore };
+  | { status: 'loading' }
+  | { status: 'failed'; errorCode: ErrorCode }
+  | { status: 'ready'; store: AppStore };
 
 // Android can recreate the activity in a living process. A launch waits for the previous shutdown.
 const enqueueTask = createTaskQueue();
@@ -26,7 +30,7 @@ export function useStartup(services: AppServices): { state: StartupState; restar
       });
     }).catch(error => {
       logError('startApp', error);
-      setOutcome({ launchIndex, state: { status: 'failed' } });
+      setOutcome({ launchIndex, state: { status: 'failed', errorCode: getErrorCode(error) } });
     });
 
     return () => {

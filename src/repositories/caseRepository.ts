@@ -27,8 +27,18 @@ export function updateCase(
 
 /** Child rows and their search entries are removed by cascade. */
 export function deleteCaseRow(transaction: SqlExecutor, caseId: string): Promise<void> {
-  return runBulkDeletion(transaction, ['events', 'evidence', 'recordings', 'log_entries'], () =>
-    transaction.execute('DELETE FROM cases WHERE id = ?', [caseId]),
+  return runBulkDeletion(
+    transaction,
+    ['events', 'evidence', 'recordings', 'log_entries'],
+    async () => {
+      // All passages go first, so that their search index is merged once and not for each item.
+      await transaction.execute(
+        `DELETE FROM evidence_passages
+       WHERE evidence_id IN (SELECT id FROM evidence WHERE case_id = ?)`,
+        [caseId],
+      );
+      await transaction.execute('DELETE FROM cases WHERE id = ?', [caseId]);
+    },
   );
 }
 

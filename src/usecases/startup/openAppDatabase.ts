@@ -3,6 +3,8 @@ import { Database } from '../../types/database';
 import { AppServices } from '../../types/dependencies';
 import { CryptoProvider } from '../../types/services/security';
 import { FileStore, SecretStore } from '../../types/services/storage';
+import { AppError } from '../../utils/errors';
+import { logError } from '../../utils/logger';
 import { resolveDataPath, SET_ASIDE_DIRECTORY_URI } from '../../utils/paths';
 import { finishPendingWipe } from '../settings/finishPendingWipe';
 
@@ -28,7 +30,10 @@ async function isFreshInstall(fileStore: FileStore): Promise<boolean> {
 export async function openAppDatabase(services: AppServices): Promise<Database> {
   const { crypto, databaseDriver, fileStore, secretStore } = services;
   await fileStore.prepareDirectories();
-  await finishPendingWipe(services);
+  await finishPendingWipe(services).catch(error => {
+    logError('finishPendingWipe', error);
+    throw new AppError('wipeUnfinished', 'finishPendingWipe failed');
+  });
 
   if (await isFreshInstall(fileStore)) {
     // The iOS keychain outlives an uninstall, so a fresh install can hold an old PIN.
