@@ -36,14 +36,21 @@ export async function moveRecordFiles(
     return targetRow;
   }
 
-  const sourcePaths = listFileUris(sourceFiles).map(fileIndex.findExtractedPath);
+  const sourceUris = listFileUris(sourceFiles);
+  const intactPaths = sourceUris
+    .map(fileIndex.findExtractedPath)
+    .filter(path => path !== undefined);
+  // A restorable record has its originals, which are listed first. Its image copies are either
+  // all moved or all rebuilt.
+  const isEveryFileIntact = intactPaths.length === sourceUris.length;
+  const movedPaths = isEveryFileIntact
+    ? intactPaths
+    : intactPaths.slice(0, sourceFiles.originals.length);
+
+  const targetUris = listFileUris(targetFiles);
   await fileStore.createDirectory(resolveDataPath(fileStore, targetFiles.directoryUri));
-  for (const [index, targetUri] of listFileUris(targetFiles).entries()) {
-    const sourcePath = sourcePaths[index];
-    if (sourcePath !== undefined) {
-      await fileStore.movePath(sourcePath, resolveDataPath(fileStore, targetUri));
-    }
+  for (const [index, sourcePath] of movedPaths.entries()) {
+    await fileStore.movePath(sourcePath, resolveDataPath(fileStore, targetUris[index]));
   }
-  // A restorable record has its originals, so only an image copy can be absent.
-  return sourcePaths.includes(undefined) ? rebuildImageCopies(dependencies, targetRow) : targetRow;
+  return isEveryFileIntact ? targetRow : rebuildImageCopies(dependencies, targetRow);
 }
