@@ -4,6 +4,7 @@ import { TimelineEvent } from '../src/types/event';
 import { EvidenceItem } from '../src/types/evidence';
 import { LogEntry } from '../src/types/logEntry';
 import { Recording } from '../src/types/recording';
+import { buildEventFields } from '../src/utils/eventFields';
 import { getRecordDirectoryUri } from '../src/utils/paths';
 
 type Overrides<Entity> = Partial<Entity> & { caseId: string };
@@ -29,17 +30,7 @@ export function buildCase(overrides: Partial<Case> = {}): Case {
 export function buildEvent(overrides: Overrides<TimelineEvent>): TimelineEvent {
   return {
     id: createUuid(),
-    title: 'House valued',
-    date: '2026-12-04',
-    datePrecision: 'day',
-    time: null,
-    category: 'other',
-    description: null,
-    isKey: false,
-    evidenceIds: [],
-    recordingIds: [],
-    logIds: [],
-    messageLinks: [],
+    ...buildEventFields({ title: 'House valued', date: '2026-12-04' }),
     createdAt: TIMESTAMP,
     updatedAt: TIMESTAMP,
     ...overrides,

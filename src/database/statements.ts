@@ -78,3 +78,8 @@ export async function updateRow(
     throw new AppError('notFound', `table ${table} has no row with id ${id}`);
   }
 }
+
+/** Has the identifier rule of `insertRow`. A missing row is not an error. */
+export async function deleteRow(executor: SqlExecutor, table: string, id: string): Promise<void> {
+  await executor.execute(`DELETE FROM ${table} WHERE id = ?`, [id]);
+}

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { runBulkDeletion } from '../database/searchIndexErasure';
-import { insertRow, selectNumber, selectRow, selectRows, updateRow } from '../database/statements';
+import {
+  deleteRow,
+  insertRow,
+  selectNumber,
+  selectRow,
+  selectRows,
+  updateRow,
+} from '../database/statements';
 import { Case, CaseCounts, CaseFields, caseSchema } from '../types/case';
 import { SqlExecutor } from '../types/database';
 import { Timestamp } from '../types/dates';
@@ -37,7 +44,7 @@ export function deleteCaseRow(transaction: SqlExecutor, caseId: string): Promise
        WHERE evidence_id IN (SELECT id FROM evidence WHERE case_id = ?)`,
         [caseId],
       );
-      await transaction.execute('DELETE FROM cases WHERE id = ?', [caseId]);
+      await deleteRow(transaction, 'cases', caseId);
     },
   );
 }

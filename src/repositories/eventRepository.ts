@@ -1,5 +1,12 @@
 import { booleanColumn, createJsonColumn } from '../database/columns';
-import { insertRow, selectNumber, selectRow, selectRows, updateRow } from '../database/statements';
+import {
+  deleteRow,
+  insertRow,
+  selectNumber,
+  selectRow,
+  selectRows,
+  updateRow,
+} from '../database/statements';
 import { SqlExecutor, SqlValue } from '../types/database';
 import { LocalDate, LocalTime, Timestamp } from '../types/dates';
 import {
@@ -61,7 +68,7 @@ export async function updateEvent(
 }
 
 export async function deleteEventRow(executor: SqlExecutor, eventId: string): Promise<void> {
-  await executor.execute('DELETE FROM events WHERE id = ?', [eventId]);
+  await deleteRow(executor, 'events', eventId);
 }
 
 export function getEvent(executor: SqlExecutor, eventId: string): Promise<TimelineEvent> {

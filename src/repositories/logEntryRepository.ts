@@ -1,4 +1,4 @@
-import { insertRow, selectRow, selectRows, updateRow } from '../database/statements';
+import { deleteRow, insertRow, selectRow, selectRows, updateRow } from '../database/statements';
 import { SqlExecutor } from '../types/database';
 import { Timestamp } from '../types/dates';
 import {
@@ -26,7 +26,7 @@ export function updateLogEntry(
 }
 
 export async function deleteLogEntryRow(executor: SqlExecutor, logEntryId: string): Promise<void> {
-  await executor.execute('DELETE FROM log_entries WHERE id = ?', [logEntryId]);
+  await deleteRow(executor, 'log_entries', logEntryId);
 }
 
 export function getLogEntry(executor: SqlExecutor, logEntryId: string): Promise<LogEntry> {

@@ -1,5 +1,5 @@
 import { createJsonColumn } from '../database/columns';
-import { insertRow, selectNumber, selectRows, updateRow } from '../database/statements';
+import { deleteRow, insertRow, selectNumber, selectRows, updateRow } from '../database/statements';
 import { SqlExecutor } from '../types/database';
 import { evidenceItemSchema } from '../types/evidence';
 import { PendingImport, pendingImportSchema } from '../types/evidenceImport';
@@ -13,7 +13,7 @@ export function insertPendingImport(executor: SqlExecutor, pending: PendingImpor
 }
 
 export async function removePendingImport(executor: SqlExecutor, importId: string): Promise<void> {
-  await executor.execute('DELETE FROM pending_imports WHERE id = ?', [importId]);
+  await deleteRow(executor, 'pending_imports', importId);
 }
 
 export function setRecoveryCount(

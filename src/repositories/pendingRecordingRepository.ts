@@ -1,5 +1,5 @@
 import { booleanColumn } from '../database/columns';
-import { insertRow, selectRows, updateRow } from '../database/statements';
+import { deleteRow, insertRow, selectRows, updateRow } from '../database/statements';
 import { SqlExecutor } from '../types/database';
 import { PendingRecording, pendingRecordingSchema } from '../types/recording';
 
@@ -23,7 +23,7 @@ export async function removePendingRecording(
   executor: SqlExecutor,
   recordingId: string,
 ): Promise<void> {
-  await executor.execute('DELETE FROM pending_recordings WHERE id = ?', [recordingId]);
+  await deleteRow(executor, 'pending_recordings', recordingId);
 }
 
 export function listPendingRecordings(executor: SqlExecutor): Promise<PendingRecording[]> {

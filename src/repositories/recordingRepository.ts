@@ -1,5 +1,12 @@
 import { booleanColumn } from '../database/columns';
-import { insertRow, selectNumber, selectRow, selectRows, updateRow } from '../database/statements';
+import {
+  deleteRow,
+  insertRow,
+  selectNumber,
+  selectRow,
+  selectRows,
+  updateRow,
+} from '../database/statements';
 import { SqlExecutor } from '../types/database';
 import { MonthCount, monthCountSchema, PageRange } from '../types/paging';
 import { Recording, RecordingFields, recordingSchema } from '../types/recording';
@@ -23,7 +30,7 @@ export async function deleteRecordingRow(
   executor: SqlExecutor,
   recordingId: string,
 ): Promise<void> {
-  await executor.execute('DELETE FROM recordings WHERE id = ?', [recordingId]);
+  await deleteRow(executor, 'recordings', recordingId);
 }
 
 export function getRecording(executor: SqlExecutor, recordingId: string): Promise<Recording> {

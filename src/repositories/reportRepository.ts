@@ -1,5 +1,5 @@
 import { createJsonColumn } from '../database/columns';
-import { insertRow, selectRow, selectRows, updateRow } from '../database/statements';
+import { deleteRow, insertRow, selectRow, selectRows, updateRow } from '../database/statements';
 import { SqlExecutor } from '../types/database';
 import { Report, reportSchema, ReportSummary } from '../types/report';
 
@@ -25,7 +25,7 @@ export function updateReport(
 }
 
 export async function deleteReportRow(executor: SqlExecutor, reportId: string): Promise<void> {
-  await executor.execute('DELETE FROM reports WHERE id = ?', [reportId]);
+  await deleteRow(executor, 'reports', reportId);
 }
 
 export function getReport(executor: SqlExecutor, reportId: string): Promise<Report> {

@@ -5,8 +5,8 @@ import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
+import { StepHeading } from '../ui/StepHeading';
 import { FlowStep } from './FlowStep';
-import { StepHeading } from './StepHeading';
 
 export function ChooseBackupStep(): ReactNode {
   const dispatch = useAppDispatch();

@@ -7,11 +7,11 @@ import { closeFlow } from '../../store/backupFlowThunks';
 import { startDecryption } from '../../store/restoreThunks';
 import { EncryptedBackup } from '../../types/backup';
 import { Button } from '../ui/Button';
+import { StepHeading } from '../ui/StepHeading';
 import { ArchiveCard } from './ArchiveCard';
 import { FlowStep } from './FlowStep';
 import { existingPassphraseSchema } from './passphraseSchemas';
 import { SecretField } from './SecretField';
-import { StepHeading } from './StepHeading';
 
 interface DecryptBackupStepProps {
   fileName: string | null;

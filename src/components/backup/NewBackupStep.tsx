@@ -6,10 +6,10 @@ import { startBackup } from '../../store/backupThunks';
 import { formatBytes, formatCount } from '../../utils/format';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { StepHeading } from '../ui/StepHeading';
 import { FlowStep } from './FlowStep';
 import { MIN_PASSPHRASE_LENGTH, newPassphraseSchema } from './passphraseSchemas';
 import { SecretField } from './SecretField';
-import { StepHeading } from './StepHeading';
 
 interface NewBackupStepProps {
   caseCount: number;

@@ -5,11 +5,11 @@ import { formatCount } from '../../utils/format';
 import { Button } from '../ui/Button';
 import { ScreenBody } from '../ui/ScreenBody';
 import { ScreenFooter } from '../ui/ScreenFooter';
+import { StepHeading } from '../ui/StepHeading';
 import { BackupSummary } from './BackupSummary';
 import { ChooseBackupStep } from './ChooseBackupStep';
 import { DecryptBackupStep } from './DecryptBackupStep';
 import { ReviewBackupStep } from './ReviewBackupStep';
-import { StepHeading } from './StepHeading';
 
 interface RestoreStepsProps {
   existingCaseIds: string[];

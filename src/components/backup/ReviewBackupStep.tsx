@@ -6,11 +6,11 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
+import { StepHeading } from '../ui/StepHeading';
 import { BackedUpCaseRow } from './BackedUpCaseRow';
 import { ExistingCaseChoice } from './ExistingCaseChoice';
 import { FlowStep } from './FlowStep';
 import { ProblemList } from './ProblemList';
-import { StepHeading } from './StepHeading';
 
 interface ReviewBackupStepProps {
   contents: BackupContents;

@@ -7,9 +7,9 @@ import { CreatedBackupStep, updateFlow } from '../../store/backupSlice';
 import { Button } from '../ui/Button';
 import { ScreenBody } from '../ui/ScreenBody';
 import { ScreenFooter } from '../ui/ScreenFooter';
+import { StepHeading } from '../ui/StepHeading';
 import { ArchiveCard } from './ArchiveCard';
 import { BackupSummary } from './BackupSummary';
-import { StepHeading } from './StepHeading';
 import { useShareArchive } from './useShareArchive';
 
 const HEADINGS = {

@@ -1,8 +1,7 @@
-import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import { useDeleteCaseMutation, useLazyGetCaseCountsQuery } from '../../store/caseApi';
 import { Case, CaseCounts } from '../../types/case';
 import { formatCount } from '../../utils/format';
-import { useConfirmDeletion } from '../ui/useConfirmDeletion';
+import { useDeletion } from '../ui/useDeletion';
 
 function describeDeletion(counts: CaseCounts): string {
   const parts = [
@@ -19,17 +18,18 @@ function describeDeletion(counts: CaseCounts): string {
 
 /** Returns a function that deletes a case after a confirmation and resolves whether it did. */
 export function useDeleteCase(): (record: Case) => Promise<boolean> {
-  const confirmDeletion = useConfirmDeletion();
-  const showOutcome = useOutcomeToast();
+  const runDeletion = useDeletion();
   const [loadCounts] = useLazyGetCaseCountsQuery();
   const [deleteCase] = useDeleteCaseMutation();
 
   return async ({ id, title }) => {
     const { data: counts } = await loadCounts(id);
     const consequence = counts ? describeDeletion(counts) : 'This removes everything in the case.';
-    return (
-      (await confirmDeletion(`Delete “${title}”?`, consequence)) &&
-      showOutcome(deleteCase(id).unwrap(), 'Case deleted')
-    );
+    return runDeletion({
+      title: `Delete “${title}”?`,
+      consequence,
+      deleteRecord: () => deleteCase(id).unwrap(),
+      successMessage: 'Case deleted',
+    });
   };
 }

@@ -8,9 +8,9 @@ import { sizes, spacing } from '../../theme/metrics';
 import { textStyles } from '../../theme/typography';
 import { AppLogo } from '../ui/AppLogo';
 import { AppText } from '../ui/AppText';
+import { useIsShortScreen } from '../ui/useIsShortScreen';
 import { PinDots } from './PinDots';
 import { PinKeypad } from './PinKeypad';
-import { useIsShortScreen } from './useIsShortScreen';
 
 export interface PinEntryProps {
   title: string;

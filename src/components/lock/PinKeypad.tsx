@@ -7,7 +7,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Touchable, TouchableProps } from '../ui/Touchable';
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsShortScreen } from '../ui/useIsShortScreen';
 
 const DIGIT_ROWS = ['123', '456', '789'];
 

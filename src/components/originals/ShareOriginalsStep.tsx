@@ -3,12 +3,12 @@ import { ReactNode } from 'react';
 import { CreatedOriginalsStep } from '../../store/backupSlice';
 import { ArchiveCard } from '../backup/ArchiveCard';
 import { ProblemList } from '../backup/ProblemList';
-import { StepHeading } from '../backup/StepHeading';
 import { useShareArchive } from '../backup/useShareArchive';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ScreenBody } from '../ui/ScreenBody';
 import { ScreenFooter } from '../ui/ScreenFooter';
+import { StepHeading } from '../ui/StepHeading';
 
 const TYPICAL_EMAIL_LIMIT_BYTES = 20_000_000;
 

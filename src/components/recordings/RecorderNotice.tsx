@@ -1,8 +1,8 @@
 import { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StepHeading } from '../backup/StepHeading';
 import { ScreenBody } from '../ui/ScreenBody';
 import { ScreenFooter } from '../ui/ScreenFooter';
+import { StepHeading } from '../ui/StepHeading';
 import { LegalReminderBanner } from './LegalReminderBanner';
 
 interface RecorderNoticeProps extends ComponentProps<typeof StepHeading> {

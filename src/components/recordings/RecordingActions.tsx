@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { ReactNode } from 'react';
-import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import { useDeleteRecordingMutation } from '../../store/recordingApi';
 import { Recording } from '../../types/recording';
 import { splitFileName } from '../../utils/fileNames';
 import { formatRecordingNumber } from '../../utils/format';
 import { useShareFiles } from '../sharing/useShareFiles';
 import { IconButton } from '../ui/IconButton';
-import { useConfirmDeletion } from '../ui/useConfirmDeletion';
+import { useDeletion } from '../ui/useDeletion';
 
 /** The header buttons of a recording's screen. */
 export function RecordingActions({ recording }: { recording: Recording }): ReactNode {
   const navigation = useNavigation();
   const [deleteRecording] = useDeleteRecordingMutation();
-  const confirmDeletion = useConfirmDeletion();
+  const runDeletion = useDeletion();
   const shareFiles = useShareFiles();
-  const showOutcome = useOutcomeToast();
   const { id, caseId, title, fileUri, mimeType } = recording;
   const reference = formatRecordingNumber(recording.number);
 
@@ -25,14 +23,13 @@ export function RecordingActions({ recording }: { recording: Recording }): React
   }
 
   async function deleteAndExit(): Promise<void> {
-    const isConfirmed = await confirmDeletion(
-      'Delete this recording?',
-      `${reference} and its audio file are removed from this phone and from any events that link to it.`,
-    );
-    if (
-      isConfirmed &&
-      (await showOutcome(deleteRecording({ id, caseId }).unwrap(), 'Recording deleted'))
-    ) {
+    const isDeleted = await runDeletion({
+      title: 'Delete this recording?',
+      consequence: `${reference} and its audio file are removed from this phone and from any events that link to it.`,
+      deleteRecord: () => deleteRecording({ id, caseId }).unwrap(),
+      successMessage: 'Recording deleted',
+    });
+    if (isDeleted) {
       navigation.goBack();
     }
   }

@@ -10,10 +10,9 @@ import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenBody } from '../../components/ui/ScreenBody';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useConfirmDeletion } from '../../components/ui/useConfirmDeletion';
+import { useDeletion } from '../../components/ui/useDeletion';
 import { MOOD_DISPLAY } from '../../constants/moods';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import { useDeleteLogEntryMutation, useGetLogEntryQuery } from '../../store/logApi';
 import { LogEntry } from '../../types/logEntry';
 import { ScreenProps } from '../../types/routes';
@@ -25,14 +24,16 @@ export function LogEntryDetailScreen({
   const { logEntryId } = route.params;
   const entryQuery = useGetLogEntryQuery(logEntryId);
   const [deleteLogEntry] = useDeleteLogEntryMutation();
-  const confirmDeletion = useConfirmDeletion();
-  const showOutcome = useOutcomeToast();
+  const runDeletion = useDeletion();
 
   async function deleteAndExit({ id, caseId }: LogEntry): Promise<void> {
-    if (
-      (await confirmDeletion('Delete this entry?', 'Events that link to it are kept.')) &&
-      (await showOutcome(deleteLogEntry({ id, caseId }).unwrap(), 'Entry deleted'))
-    ) {
+    const isDeleted = await runDeletion({
+      title: 'Delete this entry?',
+      consequence: 'Events that link to it are kept.',
+      deleteRecord: () => deleteLogEntry({ id, caseId }).unwrap(),
+      successMessage: 'Entry deleted',
+    });
+    if (isDeleted) {
       navigation.goBack();
     }
   }

@@ -13,9 +13,8 @@ import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenBody } from '../../components/ui/ScreenBody';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useConfirmDeletion } from '../../components/ui/useConfirmDeletion';
+import { useDeletion } from '../../components/ui/useDeletion';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import { useDeleteEventMutation, useGetEventQuery } from '../../store/timelineApi';
 import { spacing } from '../../theme/metrics';
 import { TimelineEvent } from '../../types/event';
@@ -27,17 +26,16 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
   const { eventId } = route.params;
   const eventQuery = useGetEventQuery(eventId);
   const [deleteEvent] = useDeleteEventMutation();
-  const confirmDeletion = useConfirmDeletion();
-  const showOutcome = useOutcomeToast();
+  const runDeletion = useDeletion();
 
   async function deleteAndExit(event: TimelineEvent): Promise<void> {
-    if (
-      (await confirmDeletion(
-        'Delete this event?',
-        'Its linked evidence, recordings and log entries are kept.',
-      )) &&
-      (await showOutcome(deleteEvent(event).unwrap(), 'Event deleted'))
-    ) {
+    const isDeleted = await runDeletion({
+      title: 'Delete this event?',
+      consequence: 'Its linked evidence, recordings and log entries are kept.',
+      deleteRecord: () => deleteEvent(event).unwrap(),
+      successMessage: 'Event deleted',
+    });
+    if (isDeleted) {
       navigation.goBack();
     }
   }

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing } from '../../theme/metrics';
-import { useIsShortScreen } from '../lock/useIsShortScreen';
-import { AppText } from '../ui/AppText';
-import { Icon, IconName } from '../ui/Icon';
+import { AppText } from './AppText';
+import { Icon, IconName } from './Icon';
+import { useIsShortScreen } from './useIsShortScreen';
 
 const ICON_CIRCLE_SIZE = 64;
 
