@@ -32,3 +32,7 @@ test.each([
 ])('detects a chat with %s', (_name, text) => {
   expect(detectExportFormat(text)).not.toBeNull();
 });
+
+test('leaves an export whose year could be its first or last field as plain text', () => {
+  expect(detectExportFormat('२६/२/१४, २२:३५ - Sam: Hello\n२६/२/१५, ०९:१० - Kim: Hi')).toBeNull();
+});

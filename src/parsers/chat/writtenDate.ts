@@ -16,6 +16,8 @@ export interface WrittenDate {
 const NUMBER_PATTERN = new RegExp(`[${DIGIT_RANGES}]+`, 'g');
 // Korean puts even a two-digit year first: `26. 2. 4.`
 const KOREAN_LAYOUT = '#. #. #.';
+// Nepali puts a two-digit year first and Marathi last, and both use these digits.
+const AMBIGUOUS_YEAR_PATTERN = /^[\u0966-\u096f]{2}$/;
 
 function getZeroPadding(field: string): boolean | null {
   return parseDigits(field) < 10 ? field.length > 1 : null;
@@ -28,7 +30,7 @@ export function parseWrittenDate(rawText: string): WrittenDate | null {
   const fields: string[] = text.match(NUMBER_PATTERN) ?? [];
   const isYearFirst = fields[0].length === 4 || (layout === KOREAN_LAYOUT && fields[2].length < 4);
   const [yearField, ...otherFields] = isYearFirst ? fields : [fields[2], fields[0], fields[1]];
-  if (yearField.length !== 2 && yearField.length !== 4) {
+  if (![2, 4].includes(yearField.length) || AMBIGUOUS_YEAR_PATTERN.test(yearField)) {
     return null;
   }
 

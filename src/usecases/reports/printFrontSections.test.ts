@@ -118,6 +118,7 @@ describe('unusual text', () => {
     const app = await createCaseFixture();
     await addEvent(app, { title: '<script>alert("x")</script> &amp;' });
     await addEvent(app, { description: 'Zoë Müller\nsecond line' });
+    await addEvent(app, { title: '房屋 🏠', description: 'بيت' });
     await addEvent(app, { description: 'Q'.repeat(300) });
     await addEvent(app, { description: numberedWords.join(' ') });
     printed = await printReport(app);
@@ -125,6 +126,10 @@ describe('unusual text', () => {
 
   test('prints markup as typed', () => {
     expect(printed.text).toContain('<script>alert("x")</script> &amp;');
+  });
+
+  test.each([...'房屋🏠بيت'])('prints %s as searchable text', character => {
+    expect(printed.text.normalize('NFKC')).toContain(character);
   });
 
   test('keeps accents and line breaks', () => {
