@@ -1,5 +1,5 @@
-import { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ReactNode, useRef } from 'react';
+import { LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { CASE_SECTIONS, CaseSection } from '../../types/case';
@@ -26,9 +26,17 @@ export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps): Re
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const tabStyle = [styles.tab, { paddingHorizontal: spacing.xs * fontScale }];
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // With large text, the tab that is selected when the screen opens can lie beyond its edge.
+  function scrollToTab({ nativeEvent }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ x: nativeEvent.layout.x - spacing.xxxl, animated: false });
+  }
+
   return (
     <View style={styles.bar}>
       <ScrollView
+        ref={scrollViewRef}
         role="tablist"
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -42,6 +50,7 @@ export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps): Re
               role="tab"
               aria-selected={isSelected}
               onPress={() => onSelect(section)}
+              onLayout={event => isSelected && scrollToTab(event)}
               style={tabStyle}
             >
               <View>

@@ -40,8 +40,8 @@ export function Dialog({ title, message, actions, onClose, children }: DialogPro
             </AppText>
             {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
             {children}
-            <View style={styles.actions}>{actions}</View>
           </ScrollView>
+          <View style={styles.actions}>{actions}</View>
         </View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -60,9 +60,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '100%',
     maxWidth: 342,
     flexShrink: 1,
+    overflow: 'hidden',
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, padding: spacing.xl },
-  actions: { gap: spacing.sm, marginTop: spacing.sm },
+  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.sm },
+  actions: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.md },
 }));
