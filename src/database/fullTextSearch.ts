@@ -28,13 +28,17 @@ export function buildExcerptSql(index: string, columnIndex: number): string {
   return `snippet(${index}, ${columnIndex}, '${MATCH_DELIMITER}', '${MATCH_DELIMITER}', '…', ${EXCERPT_TOKEN_COUNT})`;
 }
 
-export const segmentsColumn = z
-  .string()
-  .nullable()
-  .transform((markedText): TextSegment[] =>
-    (markedText ?? '')
-      .replace(/\s+/g, ' ')
-      .split(MATCH_DELIMITER)
-      .map((text, index) => ({ text, isMatch: index % 2 === 1 }))
-      .filter(segment => segment.text !== ''),
-  );
+function splitMarkedText(markedText: string | null): TextSegment[] {
+  const segments: TextSegment[] = [];
+  markedText
+    ?.replaceAll('\n', ' ')
+    .split(MATCH_DELIMITER)
+    .forEach((text, index) => {
+      if (text !== '') {
+        segments.push({ text, isMatch: index % 2 === 1 });
+      }
+    });
+  return segments;
+}
+
+export const segmentsColumn = z.string().nullable().transform(splitMarkedText);

@@ -1,43 +1,44 @@
 import { buildMatchExpression } from '../database/fullTextSearch';
 import { selectRows } from '../database/statements';
-import { CASE_ITEM_TYPES, CaseItem, caseItemSchema, CaseItemType } from '../types/caseItem';
+import { CaseItem, caseItemSchema, CaseItemType } from '../types/caseItem';
 import { SqlExecutor, SqlValue } from '../types/database';
 import { LocalDate } from '../types/dates';
 
-/** `columns` selects a row of `table` in the shape of `caseItemSchema`. */
+/** `columns` selects a row of `table` for `caseItemSchema`. All three line up for a UNION. */
 export const CASE_ITEM_SOURCES = {
   evidence: {
     table: 'evidence',
     dateColumn: 'original_date',
     columns: `'evidence' AS type, evidence.id, original_date AS date, number, evidence.title,
-      evidence.kind, thumbnail_uri, chat_status`,
+      kind, thumbnail_uri, chat_status, NULL AS duration_ms, NULL AS preview`,
   },
   recording: {
     table: 'recordings',
     dateColumn: 'recorded_date',
-    columns: `'recording' AS type, id, recorded_date AS date, number, recordings.title, duration_ms`,
+    columns: `'recording' AS type, id, recorded_date AS date, number, recordings.title,
+      NULL AS kind, NULL AS thumbnail_uri, NULL AS chat_status, duration_ms, NULL AS preview`,
   },
   log: {
     table: 'log_entries',
     dateColumn: 'date',
-    columns: `'log' AS type, id, date, substr(log_entries.body, 1, 120) AS preview`,
+    columns: `'log' AS type, id, date, NULL AS number, NULL AS title,
+      NULL AS kind, NULL AS thumbnail_uri, NULL AS chat_status, NULL AS duration_ms,
+      substr(log_entries.body, 1, 120) AS preview`,
   },
 } as const;
 
-/** Returns evidence, then recordings, then log entries. Unknown ids are skipped. */
-export async function listCaseItems(executor: SqlExecutor, ids: string[]): Promise<CaseItem[]> {
-  const itemsByType = await Promise.all(
-    CASE_ITEM_TYPES.map(type => {
-      const { table, columns } = CASE_ITEM_SOURCES[type];
-      return selectRows(
-        executor,
-        caseItemSchema,
-        `SELECT ${columns} FROM ${table} WHERE id IN (SELECT value FROM json_each(?)) ORDER BY row_id`,
-        [JSON.stringify(ids)],
-      );
-    }),
+/** Returns evidence, then log entries, then recordings. Unknown ids are skipped. */
+export function listCaseItems(executor: SqlExecutor, ids: string[]): Promise<CaseItem[]> {
+  const selects = Object.values(CASE_ITEM_SOURCES).map(
+    ({ table, columns }) => `SELECT ${columns} FROM ${table} WHERE id IN item_ids`,
   );
-  return itemsByType.flat();
+  return selectRows(
+    executor,
+    caseItemSchema,
+    `WITH item_ids AS (SELECT value FROM json_each(?))
+     ${selects.join(' UNION ALL ')} ORDER BY type, number, date`,
+    [JSON.stringify(ids)],
+  );
 }
 
 export interface NearbyItemQuery {

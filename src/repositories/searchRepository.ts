@@ -23,11 +23,11 @@ const eventHitSchema = timelineEventSchema
   .extend(hitTextShape);
 const itemHitSchema = z
   .looseObject({ ...hitTextShape, contentIndex: z.number().nullable() })
-  .transform(({ titleSegments, excerptSegments, contentIndex, ...itemColumns }): ItemHit => ({
-    item: caseItemSchema.parse(itemColumns),
-    titleSegments,
-    excerptSegments,
-    contentIndex,
+  .transform((row): ItemHit => ({
+    item: caseItemSchema.parse(row),
+    titleSegments: row.titleSegments,
+    excerptSegments: row.excerptSegments,
+    contentIndex: row.contentIndex,
   }));
 
 function toParameters({ text, caseId, limit }: SearchQuery): SqlValue[] {

@@ -31,6 +31,7 @@ export function MessageRow({ overview, message }: MessageRowProps): ReactNode {
   );
 
   const checkboxProps: TouchableProps = {
+    testID: 'message-row',
     role: 'checkbox',
     'aria-checked': isSelected,
     onPress() {
