@@ -1,4 +1,4 @@
-import { createZipArchiver } from '../shared/zipArchiver';
+import { createZipArchiver } from '../common/zipArchiver';
 import { openOutputStream, readFile } from './opfs';
 import { opfsFileStore } from './opfsFileStore';
 

@@ -2,7 +2,7 @@ import { createWriteStream, openAsBlob } from 'node:fs';
 import { mkdir, readdir } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { Writable } from 'node:stream';
-import { createZipArchiver } from '../shared/zipArchiver';
+import { createZipArchiver } from '../common/zipArchiver';
 
 export const nodeArchiver = createZipArchiver({
   async listFiles(directory) {

@@ -64,7 +64,7 @@ function runBatch(
 }
 
 /** ImportHost asks about duplicates and shows the result. */
-export function importPickedFiles({
+function importPickedFiles({
   files,
   isCameraPhoto = false,
   ...target

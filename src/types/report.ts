@@ -28,7 +28,7 @@ export interface ReportRequest {
   options: ReportOptions;
 }
 
-export const EXHIBIT_FAILURES = [
+const EXHIBIT_FAILURES = [
   'passwordProtected',
   'damaged',
   'tooLarge',

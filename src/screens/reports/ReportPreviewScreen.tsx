@@ -1,5 +1,6 @@
 import { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ReportFailure } from '../../components/reports/ReportFailure';
 import { ReportViewer } from '../../components/reports/ReportViewer';
 import { useReportActions } from '../../components/reports/useReportActions';
 import { useReportJob } from '../../components/reports/useReportJob';
@@ -57,15 +58,7 @@ function ReportPreview({ report, onExit }: { report: Report; onExit(): void }): 
           </View>
         </EmptyState>
       )}
-      {status === 'failed' && (
-        <EmptyState
-          illustration="error"
-          title={failureReason ?? 'This report failed'}
-          message="No file was made, and your case is safe. Retry uses the same choices."
-        >
-          <Button label="Retry" icon="refresh" onPress={retryJob} />
-        </EmptyState>
-      )}
+      {status === 'failed' && <ReportFailure reason={failureReason} onRetry={retryJob} />}
       {status === 'ready' && (
         <>
           <ReportViewer report={report} />

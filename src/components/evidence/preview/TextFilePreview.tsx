@@ -6,7 +6,7 @@ import { QueryView } from '../../ui/QueryView';
 import { Passage, PassageList } from './PassageList';
 import { PreviewNotice } from './PreviewNotice';
 
-export function TextTooLargeNotice(): ReactNode {
+function TextTooLargeNotice(): ReactNode {
   return (
     <PreviewNotice
       icon="text"
