@@ -65,7 +65,10 @@ module.exports = {
       plugins: ['@typescript-eslint'],
       rules: {
         // import/no-cycle skips `import type`, so types use plain imports.
-        '@typescript-eslint/consistent-type-imports': ['error', { prefer: 'no-type-imports' }],
+        '@typescript-eslint/consistent-type-imports': [
+          'error',
+          { prefer: 'no-type-imports', disallowTypeAnnotations: false },
+        ],
         '@typescript-eslint/no-explicit-any': 'error',
       },
     },
