@@ -17,7 +17,7 @@ async function handleRequest(request: SqliteRequest): Promise<SqlRow[]> {
       // OPFS has no shared memory, so WAL needs an exclusive lock before the first read.
       database.exec('PRAGMA locking_mode = EXCLUSIVE');
       // Each page is a round trip to another worker, so large pages speed up large imports.
-      database.exec('PRAGMA page_size = 32768; PRAGMA cache_size = -65536');
+      database.exec('PRAGMA page_size = 32768');
       database.exec('PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 100');
       return [];
     case 'execute':

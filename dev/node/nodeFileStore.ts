@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, existsSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { pathToFileURL } from 'node:url';
 import { ByteRange, DirectoryEntry, FileStore } from '../../src/types/services/storage';
+
+const HASH_BUFFER_SIZE_BYTES = 65_536;
 
 async function createDirectory(path: string): Promise<void> {
   await fs.mkdir(path, { recursive: true });
@@ -47,10 +48,21 @@ async function movePath(sourcePath: string, destinationPath: string): Promise<vo
   await fs.rename(sourcePath, destinationPath);
 }
 
+/** Reuses one buffer, as the native libraries do, so that hashing adds no garbage to the heap. */
 async function hashFile(path: string): Promise<string> {
   const hash = createHash('sha256');
-  await pipeline(createReadStream(path), hash);
-  return hash.digest('hex');
+  const buffer = Buffer.allocUnsafe(HASH_BUFFER_SIZE_BYTES);
+  const file = await fs.open(path);
+  try {
+    let bytesRead: number;
+    do {
+      ({ bytesRead } = await file.read(buffer));
+      hash.update(buffer.subarray(0, bytesRead));
+    } while (bytesRead > 0);
+    return hash.digest('hex');
+  } finally {
+    await file.close();
+  }
 }
 
 export function createNodeFileStore(rootDirectory: string): FileStore {

@@ -10,6 +10,8 @@ const PRAGMAS = [
   'PRAGMA synchronous = FULL',
   'PRAGMA foreign_keys = ON',
   'PRAGMA secure_delete = ON',
+  // At most 32 MB. Every page that misses the cache is decrypted and authenticated again.
+  'PRAGMA cache_size = -32000',
 ];
 
 /** Opens and migrates the database. A failure leaves its files as they are. */

@@ -21,14 +21,14 @@ const hitTextShape = { titleSegments: segmentsColumn, excerptSegments: segmentsC
 const eventHitSchema = timelineEventSchema
   .pick({ id: true, date: true, datePrecision: true, category: true })
   .extend(hitTextShape);
-const itemHitSchema = z
-  .looseObject({ ...hitTextShape, contentIndex: z.number().nullable() })
-  .transform((row): ItemHit => ({
-    item: caseItemSchema.parse(row),
-    titleSegments: row.titleSegments,
-    excerptSegments: row.excerptSegments,
-    contentIndex: row.contentIndex,
-  }));
+
+const itemHitShape = { ...hitTextShape, contentIndex: z.number().nullable() };
+const [evidenceSchema, recordingSchema, logSchema] = caseItemSchema.options;
+const ITEM_HIT_SCHEMAS: Record<CaseItemType, z.ZodType<ItemHit>> = {
+  evidence: evidenceSchema.extend(itemHitShape),
+  recording: recordingSchema.extend(itemHitShape),
+  log: logSchema.extend(itemHitShape),
+};
 
 function toParameters({ text, caseId, limit }: SearchQuery): SqlValue[] {
   return [buildMatchExpression(text), caseId, limit];
@@ -58,7 +58,7 @@ export function searchItems(
   const direction = /^[er][- ]\d+$/i.test(query.text.trim()) ? 'ASC' : 'DESC';
   return selectRows(
     executor,
-    itemHitSchema,
+    ITEM_HIT_SCHEMAS[type],
     `SELECT ${columns}, NULL AS content_index,
        ${type === 'log' ? 'NULL' : buildHighlightSql(index, 0)} AS title_segments,
        ${buildExcerptSql(index, -1)} AS excerpt_segments
@@ -79,7 +79,7 @@ function buildContentSearchSql(table: string, indexColumn: string, condition: st
 
 export function searchChatMessages(executor: SqlExecutor, query: SearchQuery): Promise<ItemHit[]> {
   const sql = buildContentSearchSql('chat_messages', 'message_index', "chat_status = 'parsed'");
-  return selectRows(executor, itemHitSchema, sql, toParameters(query));
+  return selectRows(executor, ITEM_HIT_SCHEMAS.evidence, sql, toParameters(query));
 }
 
 /** Returns one passage for each text item, so that a long item cannot crowd out the others. */
@@ -96,13 +96,13 @@ export async function searchEvidenceText(
   const hitsByItemId = new Map<string, ItemHit>();
   while (hitsByItemId.size < query.limit) {
     const remainingCount = query.limit - hitsByItemId.size;
-    const hits = await selectRows(executor, itemHitSchema, sql, [
+    const hits = await selectRows(executor, ITEM_HIT_SCHEMAS.evidence, sql, [
       buildMatchExpression(query.text),
       query.caseId,
       JSON.stringify([...excludedIds, ...hitsByItemId.keys()]),
       remainingCount,
     ]);
-    hits.forEach(hit => hitsByItemId.set(hit.item.id, hit));
+    hits.forEach(hit => hitsByItemId.set(hit.id, hit));
     if (hits.length < remainingCount) {
       break;
     }

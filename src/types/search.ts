@@ -37,11 +37,11 @@ interface HitText {
 export interface EventHit
   extends HitText, Pick<TimelineEvent, 'id' | 'date' | 'datePrecision' | 'category'> {}
 
-export interface ItemHit extends HitText {
-  item: CaseItem;
-  /** The index of the matching passage or chat message, when the match is in the item's body. */
-  contentIndex: number | null;
-}
+export type ItemHit = CaseItem &
+  HitText & {
+    /** The index of the matching passage or chat message, when the match is in the item's body. */
+    contentIndex: number | null;
+  };
 
 export interface HitGroup<Hit> {
   hits: Hit[];

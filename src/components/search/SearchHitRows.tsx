@@ -40,23 +40,22 @@ export function EventHitRow({ hit }: { hit: EventHit }): ReactNode {
 }
 
 export function ItemHitRow({ hit }: { hit: ItemHit }): ReactNode {
-  const { item, titleSegments, excerptSegments, contentIndex } = hit;
+  const { titleSegments, excerptSegments, contentIndex } = hit;
   const openItem = useOpenCaseItem();
-  const { reference, title } = getCaseItemDisplay(item, useDateFormatter());
+  const { reference, title } = getCaseItemDisplay(hit, useDateFormatter());
   const excerpt = joinSegments(excerptSegments);
-  const repeatsHeading =
-    item.type !== 'log' && (excerpt === title || reference.startsWith(excerpt));
+  const repeatsHeading = hit.type !== 'log' && (excerpt === title || reference.startsWith(excerpt));
 
   return (
     <CaseItemRow
       testID="search-hit"
-      item={item}
+      item={hit}
       title={titleSegments.length > 0 ? <HighlightedText segments={titleSegments} /> : undefined}
       subtitle={
         repeatsHeading ? undefined : <Excerpt prefix={reference} segments={excerptSegments} />
       }
       numberOfLines={3}
-      onPress={() => openItem(item, contentIndex ?? undefined)}
+      onPress={() => openItem(hit, contentIndex ?? undefined)}
     />
   );
 }

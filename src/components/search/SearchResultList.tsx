@@ -79,7 +79,7 @@ function GroupSlice({
       )}
       <View style={[styles.slice, isFirst && styles.firstSlice, isLast && styles.lastSlice]}>
         {!isFirst && <Divider />}
-        {'item' in hit ? <ItemHitRow hit={hit} /> : <EventHitRow hit={hit} />}
+        {'type' in hit ? <ItemHitRow hit={hit} /> : <EventHitRow hit={hit} />}
         {isLast && group.hasMore && (
           <>
             <Divider />

@@ -7,12 +7,14 @@ import {
   buildRecording,
 } from '../../../test/builders';
 import { createCaseFixture } from '../../../test/fixtures/appFixture';
+import { writeTestFile } from '../../../test/fixtures/testFiles';
 import { selectNumber } from '../../database/statements';
 import { insertCase } from '../../repositories/caseRepository';
 import { insertEvent } from '../../repositories/eventRepository';
 import { insertEvidence } from '../../repositories/evidenceRepository';
 import { insertLogEntry } from '../../repositories/logEntryRepository';
 import { insertRecording } from '../../repositories/recordingRepository';
+import { importLocalFile } from '../evidence/importLocalFile';
 import { importPastedText } from '../evidence/importPastedText';
 import { deleteEvent } from '../timeline/deleteEvent';
 import { deleteCase } from './deleteCase';
@@ -88,9 +90,7 @@ test('lists the exact evidence number before longer ones', async () => {
     await insertEvidence(database, buildEvidence({ caseId, number }));
   }
 
-  expect((await runSearch('e-12')).evidence.hits.map(hit => hit.item.number)).toEqual([
-    12, 120, 121,
-  ]);
+  expect((await runSearch('e-12')).evidence.hits.map(hit => hit.number)).toEqual([12, 120, 121]);
 });
 
 test('lists each matching text item once, however many of its passages match', async () => {
@@ -107,8 +107,8 @@ test('groups recordings and log entries separately', async () => {
   await insertLogEntry(database, buildLogEntry({ caseId, body: 'Handover went calmly' }));
 
   expect(await runSearch('handover')).toMatchObject({
-    recordings: { hits: [{ item: { type: 'recording' } }] },
-    logEntries: { hits: [{ item: { type: 'log' } }] },
+    recordings: { hits: [{ type: 'recording' }] },
+    logEntries: { hits: [{ type: 'log' }] },
   });
 });
 
@@ -145,4 +145,15 @@ test.each([
   await deleteRecord(app);
 
   expect([pageCountBefore, await countPages()]).toEqual([1, 0]);
+});
+
+test('finds a chat message with its index', async () => {
+  const app = await createSearchFixture();
+  const path = writeTestFile(
+    'chat.txt',
+    '1/24/26, 9:00 AM - Sam: Hello\n1/24/26, 9:05 AM - Kim: The mortgage is due',
+  );
+  await importLocalFile(app, { caseId: app.caseId, path, fileName: 'chat.txt' });
+
+  expect((await app.runSearch('mortgage')).messages.hits).toMatchObject([{ contentIndex: 1 }]);
 });

@@ -15,7 +15,7 @@ import {
   SearchResults,
 } from '../../types/search';
 
-const INITIAL_HIT_LIMIT = 4;
+const INITIAL_HIT_LIMIT = 3;
 
 /** Lists the items whose details match, then those in which only the text matches. */
 async function searchEvidence(executor: SqlExecutor, query: SearchQuery): Promise<ItemHit[]> {
@@ -23,7 +23,7 @@ async function searchEvidence(executor: SqlExecutor, query: SearchQuery): Promis
   const textHits = await searchEvidenceText(
     executor,
     { ...query, limit: query.limit - detailHits.length },
-    detailHits.map(hit => hit.item.id),
+    detailHits.map(hit => hit.id),
   );
   return [...detailHits, ...textHits];
 }
