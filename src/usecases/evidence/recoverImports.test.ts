@@ -144,6 +144,35 @@ test('a camera photo survives a kill at any step after its import is recorded', 
   expect(new Set(itemCounts)).toEqual(new Set([1]));
 });
 
+describe('after the import of a camera photo failed', () => {
+  async function failCameraImport() {
+    const app = await createCaseFixture();
+    const file = writePickedFile(app, 'capture.jpg', await createImage());
+    jest.spyOn(app.fileStore, 'hashFile').mockRejectedValueOnce(new Error('EIO'));
+    await Promise.allSettled([
+      importEvidence(app, { caseId: app.caseId, file, isCameraPhoto: true }),
+    ]);
+    return { app, file };
+  }
+
+  test('the next launch adds the photo', async () => {
+    const { app } = await failCameraImport();
+
+    const { database, caseId } = await restartApp(app);
+
+    expect(await listEvidence(database, { caseId })).toHaveLength(1);
+  });
+
+  test('the next launch does not add a photo that the user discarded', async () => {
+    const { app, file } = await failCameraImport();
+    await app.pickers.releasePickedFile(file);
+
+    const { database, caseId } = await restartApp(app);
+
+    expect(await listEvidence(database, { caseId })).toEqual([]);
+  });
+});
+
 test('a camera photo survives a failed recovery', async () => {
   const app = await createCaseFixture();
   const cameraUri = writePickedFile(app, 'capture.jpg', await createImage()).uri;

@@ -12,7 +12,7 @@ import { indexChatExport } from '../chat/indexChatExport';
 import { assertFreeSpace } from '../files/assertFreeSpace';
 import { commitImport } from './commitImport';
 import { assertImportableSize, copyOriginal, FileWriter } from './copyOriginal';
-import { discardImport } from './discardImport';
+import { deleteImportFiles, discardImport } from './discardImport';
 
 interface ImportInput extends ImportRequest, Pick<PendingImport, 'source' | 'fileName'> {
   cameraUri?: string;
@@ -21,7 +21,10 @@ interface ImportInput extends ImportRequest, Pick<PendingImport, 'source' | 'fil
   writeFile: FileWriter;
 }
 
-/** A failure leaves neither a row nor a file. */
+/**
+ * A failure leaves neither an item nor a file. A camera photo has no other copy, so it stays
+ * pending: the next launch imports it unless its temporary file has been released.
+ */
 async function storeFile(
   dependencies: AppDependencies,
   input: ImportInput,
@@ -51,7 +54,8 @@ async function storeFile(
         await assertFreeSpace(fileStore, sizeBytes ?? 0);
       }
     } finally {
-      await discardImport(dependencies, pending).catch(cause => logError('discardImport', cause));
+      const cleanUpImport = source === 'camera' ? deleteImportFiles : discardImport;
+      await cleanUpImport(dependencies, pending).catch(cause => logError('cleanUpImport', cause));
     }
     throw error;
   }
