@@ -91,6 +91,6 @@ function NextEvent({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, minWidth: 0 },
   statistic: { flexGrow: 1, minWidth: 48 },
 });
