@@ -21,10 +21,14 @@ export function formatBytes(sizeBytes: number): string {
   return `${Number(value.toFixed(value < 10 ? 1 : 0))} ${BYTE_UNITS[unitIndex]}`;
 }
 
+export function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
 /** Formats as `m:ss`, rounded to the nearest second. Minutes can exceed 59. */
 export function formatDuration(durationMs: number): string {
   const totalSeconds = Math.round(durationMs / 1000);
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+  return `${Math.floor(totalSeconds / 60)}:${padTwoDigits(totalSeconds % 60)}`;
 }
 
 export function formatEvidenceNumber(number: number): string {

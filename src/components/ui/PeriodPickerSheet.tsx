@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { LocalDate } from '../../types/dates';
 import { getPeriodStart } from '../../utils/dates';
+import { padTwoDigits } from '../../utils/format';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
 import { ChipGroup } from './ChipGroup';
@@ -25,7 +26,7 @@ interface PeriodPickerSheetProps {
 function listPeriodStarts(precision: 'month' | 'year', year: number): LocalDate[] {
   return Array.from({ length: OPTION_COUNT }, (_, index) =>
     precision === 'month'
-      ? `${year}-${String(index + 1).padStart(2, '0')}-01`
+      ? `${year}-${padTwoDigits(index + 1)}-01`
       : `${year - OPTION_COUNT + index + 1}-01-01`,
   );
 }

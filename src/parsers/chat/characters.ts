@@ -24,7 +24,3 @@ export function parseDigits(digits: string): number {
   }
   return value;
 }
-
-export function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}

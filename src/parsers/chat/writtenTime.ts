@@ -1,5 +1,6 @@
 import { LocalTime } from '../../types/dates';
-import { DIGIT_RANGES, normalizeSpacing, padTwoDigits, parseDigits } from './characters';
+import { padTwoDigits } from '../../utils/format';
+import { DIGIT_RANGES, normalizeSpacing, parseDigits } from './characters';
 import { DAY_PERIODS, DayPeriod, FILLER_WORDS } from './dayPeriods';
 
 export interface WrittenTime {

@@ -9,7 +9,7 @@ export interface FileIndex {
   findProblem(files: RecordFiles): ItemProblem['kind'] | null;
 }
 
-function isInsideDirectory(fileUri: string, directoryUri: string): boolean {
+function isDirectChildFile(fileUri: string, directoryUri: string): boolean {
   const prefix = `${directoryUri}/`;
   return fileUri.startsWith(prefix) && FILE_NAME_PATTERN.test(fileUri.slice(prefix.length));
 }
@@ -29,7 +29,7 @@ export function createFileIndex(backup: ExtractedBackup): FileIndex {
 
     findProblem(files) {
       // A path is untrusted input, and could otherwise name the database or another record's file.
-      if (!listFileUris(files).every(fileUri => isInsideDirectory(fileUri, files.directoryUri))) {
+      if (!listFileUris(files).every(fileUri => isDirectChildFile(fileUri, files.directoryUri))) {
         return 'damaged';
       }
       for (const { fileUri, sha256 } of files.originals) {
