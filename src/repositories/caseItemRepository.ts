@@ -1,36 +1,62 @@
-import { buildMatchExpression } from '../database/fullTextSearch';
 import { selectRows } from '../database/statements';
-import { CaseItem, caseItemSchema, CaseItemType } from '../types/caseItem';
+import { buildTextMatch, parseSearchTerms } from '../database/textMatch';
+import { CASE_ITEM_TYPES, CaseItem, caseItemSchema, CaseItemType } from '../types/caseItem';
 import { SqlExecutor, SqlValue } from '../types/database';
 import { LocalDate } from '../types/dates';
 
-/** `columns` selects a row of `table` for `caseItemSchema`. All three line up for a UNION. */
+/** For each type, the SQL expression behind each column of `caseItemSchema`. */
+const COLUMN_EXPRESSIONS: Record<CaseItemType, Partial<Record<string, string>>> = {
+  evidence: {
+    type: "'evidence'",
+    id: 'id',
+    date: 'original_date',
+    number: 'number',
+    title: 'evidence.title',
+    kind: 'kind',
+    thumbnail_uri: 'thumbnail_uri',
+    chat_status: 'chat_status',
+  },
+  recording: {
+    type: "'recording'",
+    id: 'id',
+    date: 'recorded_date',
+    number: 'number',
+    title: 'recordings.title',
+    duration_ms: 'duration_ms',
+  },
+  log: { type: "'log'", id: 'id', date: 'date', preview: 'substr(log_entries.body, 1, 120)' },
+};
+const ALL_COLUMN_NAMES = [...new Set(Object.values(COLUMN_EXPRESSIONS).flatMap(Object.keys))];
+
+function buildColumnList(
+  type: CaseItemType,
+  columnNames = Object.keys(COLUMN_EXPRESSIONS[type]),
+): string {
+  return columnNames
+    .map(name => `${COLUMN_EXPRESSIONS[type][name] ?? 'NULL'} AS ${name}`)
+    .join(', ');
+}
+
+/** `columns` selects a row of `table` for `caseItemSchema`. */
 export const CASE_ITEM_SOURCES = {
   evidence: {
     table: 'evidence',
     dateColumn: 'original_date',
-    columns: `'evidence' AS type, evidence.id, original_date AS date, number, evidence.title,
-      kind, thumbnail_uri, chat_status, NULL AS duration_ms, NULL AS preview`,
+    columns: buildColumnList('evidence'),
   },
   recording: {
     table: 'recordings',
     dateColumn: 'recorded_date',
-    columns: `'recording' AS type, id, recorded_date AS date, number, recordings.title,
-      NULL AS kind, NULL AS thumbnail_uri, NULL AS chat_status, duration_ms, NULL AS preview`,
+    columns: buildColumnList('recording'),
   },
-  log: {
-    table: 'log_entries',
-    dateColumn: 'date',
-    columns: `'log' AS type, id, date, NULL AS number, NULL AS title,
-      NULL AS kind, NULL AS thumbnail_uri, NULL AS chat_status, NULL AS duration_ms,
-      substr(log_entries.body, 1, 120) AS preview`,
-  },
+  log: { table: 'log_entries', dateColumn: 'date', columns: buildColumnList('log') },
 } as const;
 
 /** Returns evidence, then log entries, then recordings. Unknown ids are skipped. */
 export function listCaseItems(executor: SqlExecutor, ids: string[]): Promise<CaseItem[]> {
-  const selects = Object.values(CASE_ITEM_SOURCES).map(
-    ({ table, columns }) => `SELECT ${columns} FROM ${table} WHERE id IN item_ids`,
+  const selects = CASE_ITEM_TYPES.map(
+    type => `SELECT ${buildColumnList(type, ALL_COLUMN_NAMES)}
+      FROM ${CASE_ITEM_SOURCES[type].table} WHERE id IN item_ids`,
   );
   return selectRows(
     executor,
@@ -38,6 +64,17 @@ export function listCaseItems(executor: SqlExecutor, ids: string[]): Promise<Cas
     `WITH item_ids AS (SELECT value FROM json_each(?))
      ${selects.join(' UNION ALL ')} ORDER BY type, number, date`,
     [JSON.stringify(ids)],
+  );
+}
+
+/** Returns the case's chats whose messages are stored, the last import first. */
+export function listParsedChats(executor: SqlExecutor, caseId: string): Promise<CaseItem[]> {
+  return selectRows(
+    executor,
+    caseItemSchema,
+    `SELECT ${CASE_ITEM_SOURCES.evidence.columns} FROM chats CROSS JOIN evidence ON id = evidence_id
+     WHERE case_id = ? AND chat_status = 'parsed' ORDER BY number DESC`,
+    [caseId],
   );
 }
 
@@ -59,8 +96,9 @@ export function listItemsAroundDate(
   let selectItems = `SELECT ${columns} FROM ${table} WHERE case_id = ?`;
   const parameters: SqlValue[] = [caseId];
   if (text.trim() !== '') {
-    selectItems += ` AND row_id IN (SELECT rowid FROM ${table}_search(?))`;
-    parameters.push(buildMatchExpression(text));
+    const match = buildTextMatch(table, parseSearchTerms(text));
+    selectItems += ` AND row_id IN (SELECT ${match.rowId} FROM ${match.source})`;
+    parameters.push(...match.parameters);
   }
   return selectRows(
     executor,

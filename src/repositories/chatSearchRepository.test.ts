@@ -1,5 +1,6 @@
 import { createCaseFixture } from '../../test/fixtures/appFixture';
-import { importChat } from '../../test/fixtures/chatFixture';
+import { importChat, parseMessages } from '../../test/fixtures/chatFixture';
+import { insertChatMessages } from './chatMessageRepository';
 import { searchChat } from './chatSearchRepository';
 
 const MESSAGES = ['At the école', '明天去学校接孩子', 'Fine 👍', 'NOT the school', 'School is out'];
@@ -33,4 +34,16 @@ test('finds an emoji', async () => {
 
 test('treats search operators as text', async () => {
   expect(await searchMessages('NOT "the')).toEqual(['NOT the school']);
+});
+
+test('excludes a chat that was stored between two batches of the searched one', async () => {
+  const app = await createCaseFixture();
+  const [, secondMessage] = await parseMessages('2/14/26, 9:00 - Sam: Rent\n'.repeat(2));
+  const { id } = await importChat(app, '2/14/26, 9:00 - Sam: Rent');
+  await importChat(app, '2/14/26, 9:00 - Kim: Rent');
+  await insertChatMessages(app.database, id, [secondMessage]);
+
+  const hits = await searchChat(app.database, { evidenceId: id, text: 'rent', limit: 10 });
+
+  expect(hits.map(hit => hit.sender)).toEqual(['Sam', 'Sam']);
 });

@@ -1,61 +1,36 @@
 import { z } from 'zod';
-import { buildExcerptSql, buildMatchExpression, segmentsColumn } from '../database/fullTextSearch';
+import { segmentsColumn } from '../database/markedText';
 import { selectRows } from '../database/statements';
+import { buildTextMatch, parseSearchTerms } from '../database/textMatch';
 import { chatMessageSchema, ChatSearchRequest } from '../types/chat';
 import { SqlExecutor } from '../types/database';
-import { TextSegment } from '../types/search';
-import { truncateText } from '../utils/truncateText';
 
-const hitMessageSchema = chatMessageSchema.pick({ messageIndex: true, sentAt: true, sender: true });
-const hitSchema = hitMessageSchema.extend({ excerptSegments: segmentsColumn });
+const hitSchema = chatMessageSchema
+  .pick({ messageIndex: true, sentAt: true, sender: true })
+  .extend({ excerptSegments: segmentsColumn });
 export type ChatHit = z.infer<typeof hitSchema>;
 
-// Thai, Lao, Burmese, Khmer, Chinese and Japanese have no spaces at which the index could split
-// words, and the index omits symbols and emoji.
-const UNINDEXED_TEXT_PATTERN = /[\u0e00-\u109f\u1780-\u17ff\u2600-\u9fff\ud800-\udbff]/;
-const LEADING_CONTEXT_LENGTH = 15;
-const TRAILING_CONTEXT_LENGTH = 150;
+const SELECT_ROW_IDS = 'SELECT row_id FROM chat_messages WHERE evidence_id = ?';
 
-function buildExcerptSegments(text: string, substring: string): TextSegment[] {
-  const matchIndex = text.indexOf(substring);
-  const leadingText = Array.from(text.slice(0, matchIndex)).slice(-LEADING_CONTEXT_LENGTH).join('');
-  const trailingText = text.slice(matchIndex + substring.length);
-  return [
-    { text: leadingText.length < matchIndex ? `…${leadingText}` : leadingText, isMatch: false },
-    { text: substring, isMatch: true },
-    { text: truncateText(trailingText, TRAILING_CONTEXT_LENGTH), isMatch: false },
-  ];
-}
-
-function searchBySubstring(executor: SqlExecutor, request: ChatSearchRequest): Promise<ChatHit[]> {
-  const substring = request.text.trim();
-  return selectRows(
-    executor,
-    hitMessageSchema.extend({ text: z.string() }).transform(({ text, ...message }) => ({
-      ...message,
-      excerptSegments: buildExcerptSegments(text, substring),
-    })),
-    `SELECT message_index, sent_at, sender, text FROM chat_messages
-     WHERE evidence_id = ? AND instr(text, ?) ORDER BY message_index DESC LIMIT ?`,
-    [request.evidenceId, substring, request.limit],
-  );
-}
-
-function searchByWords(executor: SqlExecutor, request: ChatSearchRequest): Promise<ChatHit[]> {
+/**
+ * Returns the matching messages of one chat, newest first. Messages are stored in order, so the
+ * row ids of the first and the last one let SQLite skip the matches in other chats. The unary `+`
+ * makes a scan use that range too, instead of sorting the rows of the `evidence_id` index.
+ */
+export function searchChat(
+  executor: SqlExecutor,
+  { evidenceId, text, limit }: ChatSearchRequest,
+): Promise<ChatHit[]> {
+  const match = buildTextMatch('chat_messages', parseSearchTerms(text));
   return selectRows(
     executor,
     hitSchema,
-    `SELECT message_index, sent_at, sender,
-       ${buildExcerptSql('chat_messages_search', 0)} AS excerpt_segments
-     FROM chat_messages_search(?) CROSS JOIN chat_messages ON row_id = chat_messages_search.rowid
-     WHERE evidence_id = ? ORDER BY chat_messages_search.rowid DESC LIMIT ?`,
-    [buildMatchExpression(request.text), request.evidenceId, request.limit],
+    `SELECT message_index, sent_at, sender, ${match.excerpt} AS excerpt_segments
+     FROM ${match.source}
+     WHERE +evidence_id = ?
+       AND ${match.rowId} >= (${SELECT_ROW_IDS} ORDER BY message_index LIMIT 1)
+       AND ${match.rowId} <= (${SELECT_ROW_IDS} ORDER BY message_index DESC LIMIT 1)
+     ORDER BY ${match.rowId} DESC LIMIT ?`,
+    [...match.parameters, evidenceId, evidenceId, evidenceId, limit],
   );
-}
-
-/** Returns the matching messages of one chat, newest first. */
-export function searchChat(executor: SqlExecutor, request: ChatSearchRequest): Promise<ChatHit[]> {
-  return UNINDEXED_TEXT_PATTERN.test(request.text)
-    ? searchBySubstring(executor, request)
-    : searchByWords(executor, request);
 }

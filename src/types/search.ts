@@ -22,9 +22,18 @@ export interface SearchRequest {
   limits?: Partial<Record<SearchGroupName, number>>;
 }
 
+/** A row matches when it has every word of `text`. */
+export interface SearchTerms {
+  text: string;
+  /** An FTS5 query for the words that the index holds. Null when all words are `substrings`. */
+  matchExpression: string | null;
+  /** The words that only a scan can find. */
+  substrings: string[];
+}
+
 export interface SearchQuery {
   caseId: string;
-  text: string;
+  terms: SearchTerms;
   limit: number;
 }
 

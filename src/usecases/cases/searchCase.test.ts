@@ -7,14 +7,13 @@ import {
   buildRecording,
 } from '../../../test/builders';
 import { createCaseFixture } from '../../../test/fixtures/appFixture';
-import { writeTestFile } from '../../../test/fixtures/testFiles';
+import { importChat } from '../../../test/fixtures/chatFixture';
 import { selectNumber } from '../../database/statements';
 import { insertCase } from '../../repositories/caseRepository';
 import { insertEvent } from '../../repositories/eventRepository';
 import { insertEvidence } from '../../repositories/evidenceRepository';
 import { insertLogEntry } from '../../repositories/logEntryRepository';
 import { insertRecording } from '../../repositories/recordingRepository';
-import { importLocalFile } from '../evidence/importLocalFile';
 import { importPastedText } from '../evidence/importPastedText';
 import { deleteEvent } from '../timeline/deleteEvent';
 import { deleteCase } from './deleteCase';
@@ -84,6 +83,16 @@ test.each([
   expect((await runSearch('mortgage')).evidence.hits).toHaveLength(1);
 });
 
+test('shows matching tags as a plain list', async () => {
+  const { runSearch, database, caseId } = await createSearchFixture();
+  await insertEvidence(database, buildEvidence({ caseId, tags: ['house', 'mortgage'] }));
+
+  expect((await runSearch('mortgage')).evidence.hits[0].excerptSegments).toEqual([
+    { text: 'house, ', isMatch: false },
+    { text: 'mortgage', isMatch: true },
+  ]);
+});
+
 test('lists the exact evidence number before longer ones', async () => {
   const { runSearch, database, caseId } = await createSearchFixture();
   for (const number of [2, 12, 120, 121]) {
@@ -147,13 +156,89 @@ test.each([
   expect([pageCountBefore, await countPages()]).toEqual([1, 0]);
 });
 
-test('finds a chat message with its index', async () => {
-  const app = await createSearchFixture();
-  const path = writeTestFile(
-    'chat.txt',
-    '1/24/26, 9:00 AM - Sam: Hello\n1/24/26, 9:05 AM - Kim: The mortgage is due',
-  );
-  await importLocalFile(app, { caseId: app.caseId, path, fileName: 'chat.txt' });
+describe('chat messages', () => {
+  const buildChat = (...messages) =>
+    messages.map(message => `1/24/26, 9:00 AM - Sam: ${message}\n`).join('');
 
-  expect((await app.runSearch('mortgage')).messages.hits).toMatchObject([{ contentIndex: 1 }]);
+  test('finds a message with its index', async () => {
+    const app = await createSearchFixture();
+    await importChat(app, buildChat('Hello', 'The mortgage is due'));
+
+    expect((await app.runSearch('mortgage')).messages.hits).toMatchObject([{ contentIndex: 1 }]);
+  });
+
+  test('continues in an earlier chat until the limit is reached', async () => {
+    const app = await createSearchFixture();
+    const earlierChat = await importChat(app, buildChat('Rent one', 'Rent two'));
+    const laterChat = await importChat(app, buildChat('Rent three'));
+
+    expect((await app.runSearch('rent', { messages: 2 })).messages).toMatchObject({
+      hits: [{ id: laterChat.id }, { id: earlierChat.id, contentIndex: 1 }],
+      hasMore: true,
+    });
+  });
+
+  test('ignores the chats of other cases', async () => {
+    const app = await createSearchFixture();
+    const otherCase = buildCase();
+    await insertCase(app.database, otherCase);
+    await importChat({ ...app, caseId: otherCase.id }, buildChat('Rent is due'));
+
+    expect((await app.runSearch('rent')).messages.hits).toEqual([]);
+  });
+});
+
+describe('text that the index cannot split into words', () => {
+  const SENTENCE = '明天去学校接孩子';
+
+  test.each([
+    ['学校', SENTENCE],
+    ['がっこう', 'あしたはがっこうです'],
+    ['โรงเรียน', 'ไปโรงเรียนพรุ่งนี้'],
+    ['👍', 'Fine 👍'],
+    ['孩子 学校', SENTENCE],
+    ['CAFE 学校', `At the café: ${SENTENCE}`],
+  ])('%s finds only "%s"', async (text, description) => {
+    const { runSearch, events } = await createSearchFixture(description, 'Café 孩子');
+
+    expect((await runSearch(text)).events.hits).toMatchObject([{ id: events[0].id }]);
+  });
+
+  test('is found in every group', async () => {
+    const app = await createSearchFixture(SENTENCE);
+    const { database, caseId } = app;
+    await insertEvidence(database, buildEvidence({ caseId, number: 9, sourceNote: SENTENCE }));
+    await importPastedText(app, { caseId, text: `Note\n${SENTENCE}` });
+    await importChat(app, `1/24/26, 9:00 AM - Sam: ${SENTENCE}`);
+    await insertRecording(database, buildRecording({ caseId, notes: SENTENCE }));
+    await insertLogEntry(database, buildLogEntry({ caseId, body: SENTENCE }));
+
+    expect(await app.runSearch('学校')).toMatchObject({
+      events: { hits: [{ id: app.events[0].id }] },
+      evidence: { hits: [{ contentIndex: null }, { contentIndex: 0 }] },
+      messages: { hits: [{ contentIndex: 0 }] },
+      recordings: { hits: [{ type: 'recording' }] },
+      logEntries: { hits: [{ type: 'log' }] },
+    });
+  });
+
+  test('is marked in the title', async () => {
+    const { runSearch, database, caseId } = await createSearchFixture();
+    await insertEvent(database, buildEvent({ caseId, title: SENTENCE }));
+
+    expect((await runSearch('学校')).events.hits[0].titleSegments).toEqual([
+      { text: '明天去', isMatch: false },
+      { text: '学校', isMatch: true },
+      { text: '接孩子', isMatch: false },
+    ]);
+  });
+
+  test('has an excerpt that starts shortly before the match', async () => {
+    const { runSearch } = await createSearchFixture(`${'🏠'.repeat(500)}学校`);
+
+    expect((await runSearch('学校')).events.hits[0].excerptSegments).toEqual([
+      { text: `…${'🏠'.repeat(15)}`, isMatch: false },
+      { text: '学校', isMatch: true },
+    ]);
+  });
 });

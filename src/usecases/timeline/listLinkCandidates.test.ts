@@ -14,7 +14,7 @@ async function listCandidateDates(text) {
     database,
     buildRecording({ caseId, title: 'Voicemail', recordedDate: '2026-06-20' }),
   );
-  await insertLogEntry(database, buildLogEntry({ caseId, date: '2026-06-14' }));
+  await insertLogEntry(database, buildLogEntry({ caseId, date: '2026-06-14', body: '明天去学校' }));
 
   const items = await listLinkCandidates(app, {
     caseId,
@@ -32,4 +32,8 @@ test('lists the items nearest the date first and undated items last', async () =
 
 test('lists only the items that match the search text', async () => {
   expect(await listCandidateDates('voice')).toEqual(['2026-06-20']);
+});
+
+test('finds a Chinese word inside a sentence', async () => {
+  expect(await listCandidateDates('学校')).toEqual(['2026-06-14']);
 });

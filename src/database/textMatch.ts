@@ -1,0 +1,110 @@
+import { SearchTerms } from '../types/search';
+import { MATCH_DELIMITER } from './markedText';
+
+/** The columns of each table's FTS5 index, in the index's order. */
+const SEARCHED_COLUMNS = {
+  events: ['title', 'description'],
+  evidence: ['title', 'label', 'source_note', 'tags', 'file_name'],
+  recordings: ['title', 'label', 'notes'],
+  log_entries: ['body'],
+  evidence_passages: ['text'],
+  chat_messages: ['text'],
+};
+type SearchedTable = keyof typeof SEARCHED_COLUMNS;
+
+// Thai, Lao, Burmese, Khmer, Chinese and Japanese have no spaces at which the index could split
+// words, and the index omits symbols and emoji.
+const UNINDEXED_TEXT_PATTERN = /[\u0e00-\u109f\u1780-\u17ff\u2600-\u9fff\ud800-\udbff]/;
+const EXCERPT_TOKEN_COUNT = 12;
+const EXCERPT_LEADING_LENGTH = 15;
+const EXCERPT_LENGTH = 165;
+const DELIMITER_SQL = `'${MATCH_DELIMITER}'`;
+
+/** SQL fragments that select the matching rows of one table. */
+export interface TextMatch {
+  /** A FROM clause. `parameters` fill its placeholders. */
+  source: string;
+  parameters: string[];
+  /** Order and restrict by this instead of the table's `row_id`, which the index cannot use. */
+  rowId: string;
+  /** For a table with a title. Parse it, like `excerpt`, with `segmentsColumn`. */
+  title: string;
+  excerpt: string;
+}
+
+/** Each word is quoted, so operators and punctuation are text. Blank `input` matches nothing. */
+export function parseSearchTerms(input: string): SearchTerms {
+  const text = input.replaceAll('\0', ' ').trim();
+  const words = text.split(/\s+/);
+  const prefixes = words
+    .filter(word => !UNINDEXED_TEXT_PATTERN.test(word))
+    .map(word => `"${word.replaceAll('"', '""')}"*`);
+  return {
+    text,
+    matchExpression: prefixes.length > 0 ? prefixes.join(' ') : null,
+    substrings: words.filter(word => UNINDEXED_TEXT_PATTERN.test(word)),
+  };
+}
+
+function listColumns(table: SearchedTable): string[] {
+  return SEARCHED_COLUMNS[table].map(column => `${table}.${column}`);
+}
+
+function buildSubstringConditions(table: SearchedTable, substrings: string[]): string[] {
+  return substrings.map(() => `instr(concat_ws(' ', ${listColumns(table).join(', ')}), ?)`);
+}
+
+function buildIndexMatch(
+  table: SearchedTable,
+  matchExpression: string,
+  substrings: string[],
+): TextMatch {
+  const index = `${table}_search`;
+  const conditions = [
+    `${table}.row_id = ${index}.rowid`,
+    ...buildSubstringConditions(table, substrings),
+  ];
+  // An event's excerpt is its description. -1 selects the column with the best match.
+  const excerptColumnIndex = table === 'events' ? 1 : -1;
+  return {
+    source: `${index}(?) CROSS JOIN ${table} ON ${conditions.join(' AND ')}`,
+    parameters: [matchExpression, ...substrings],
+    rowId: `${index}.rowid`,
+    title: `highlight(${index}, 0, ${DELIMITER_SQL}, ${DELIMITER_SQL})`,
+    excerpt: `snippet(${index}, ${excerptColumnIndex}, ${DELIMITER_SQL}, ${DELIMITER_SQL}, '…',
+      ${EXCERPT_TOKEN_COUNT})`,
+  };
+}
+
+function markSubstring(textSql: string): string {
+  return `replace(${textSql}, marked_term, ${DELIMITER_SQL} || marked_term || ${DELIMITER_SQL})`;
+}
+
+function buildSubstringExcerpt(column: string): string {
+  const start = `max(1, instr(${column}, marked_term) - ${EXCERPT_LEADING_LENGTH})`;
+  return `iif(${start} > 1, '…', '') || substr(${column}, ${start}, ${EXCERPT_LENGTH})`;
+}
+
+/** Marks only the first of `substrings`. */
+function buildScanMatch(table: SearchedTable, substrings: string[]): TextMatch {
+  const conditions = buildSubstringConditions(table, substrings);
+  const excerptCases = listColumns(table)
+    .filter(column => column !== `${table}.title`)
+    .map(column => `WHEN instr(${column}, marked_term) THEN ${buildSubstringExcerpt(column)}`);
+  return {
+    source: `(SELECT ? AS marked_term) CROSS JOIN ${table} ON ${conditions.join(' AND ')}`,
+    parameters: [substrings[0], ...substrings],
+    rowId: `${table}.row_id`,
+    title: markSubstring(`${table}.title`),
+    excerpt: markSubstring(`CASE ${excerptCases.join(' ')} END`),
+  };
+}
+
+export function buildTextMatch(
+  table: SearchedTable,
+  { matchExpression, substrings }: SearchTerms,
+): TextMatch {
+  return matchExpression === null
+    ? buildScanMatch(table, substrings)
+    : buildIndexMatch(table, matchExpression, substrings);
+}
