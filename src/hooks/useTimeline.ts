@@ -1,3 +1,4 @@
+import useLatestCallback from 'use-latest-callback';
 import { QueryResult } from '../store/api';
 import { useUpdateSettingsMutation } from '../store/settingsApi';
 import { useGetTimelineOutlineQuery, useListTimelinePageQuery } from '../store/timelineApi';
@@ -11,7 +12,6 @@ import { useSettings } from './useSettings';
 interface Timeline {
   outlineQuery: QueryResult<TimelineOutline>;
   filter: TimelineFilter;
-  sortOrder: SortOrder;
   setFilter(filter: TimelineFilter): void;
   setSortOrder(sortOrder: SortOrder): void;
 }
@@ -27,15 +27,14 @@ export function useTimeline(caseId: string): Timeline {
   useListTimelinePageQuery({ query, range: getPageRange(0) });
   const outlineQuery = useGetTimelineOutlineQuery({ query, savedEvent });
 
-  return {
-    outlineQuery,
-    filter,
-    sortOrder,
-    setFilter: nextFilter => dispatch(setTimelineFilter({ caseId, filter: nextFilter })),
-    setSortOrder(timelineSortOrder) {
-      // Clears savedEvent, so that the reversed list starts at its top.
-      dispatch(setTimelineFilter({ caseId, filter }));
-      updateSettings({ timelineSortOrder });
-    },
-  };
+  const setFilter = useLatestCallback((nextFilter: TimelineFilter) => {
+    dispatch(setTimelineFilter({ caseId, filter: nextFilter }));
+  });
+  const setSortOrder = useLatestCallback((timelineSortOrder: SortOrder) => {
+    // Clears savedEvent, so that the reversed list starts at its top.
+    setFilter(filter);
+    updateSettings({ timelineSortOrder });
+  });
+
+  return { outlineQuery, filter, setFilter, setSortOrder };
 }

@@ -57,7 +57,9 @@ export function RootNavigator({ stateRef }: RootNavigatorProps): ReactNode {
       documentTitle={{ enabled: false }}
       initialState={stateRef.current}
       onStateChange={state => {
-        stateRef.current = state;
+        // Restoring a preloaded screen would delay the visible one after an unlock.
+        const visibleState = state && { ...state, preloadedRoutes: [] };
+        stateRef.current = visibleState;
       }}
     >
       <OverlayProvider>

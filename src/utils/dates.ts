@@ -1,8 +1,8 @@
-import { format, parseISO } from 'date-fns';
+import { format, formatISO, parseISO } from 'date-fns';
 import { DatePrecision, LocalDate, LocalMonth, LocalTime, Timestamp } from '../types/dates';
 
 export function toLocalDate(instant: Timestamp | Date): LocalDate {
-  return format(instant, 'yyyy-MM-dd');
+  return formatISO(instant, { representation: 'date' });
 }
 
 export function toLocalTime(instant: Timestamp | Date): LocalTime {

@@ -1,4 +1,4 @@
-import { ReactNode, useRef } from 'react';
+import { memo, ReactNode, useRef } from 'react';
 import { LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -22,7 +22,7 @@ interface SectionTabsProps {
   onSelect(section: CaseSection): void;
 }
 
-export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps): ReactNode {
+export const SectionTabs = memo(({ selectedSection, onSelect }: SectionTabsProps): ReactNode => {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const tabStyle = [styles.tab, { paddingHorizontal: spacing.xs * fontScale }];
@@ -69,7 +69,7 @@ export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps): Re
       </ScrollView>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.border },

@@ -1,4 +1,4 @@
-import { ReactNode } from 'react';
+import { memo, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { spacing } from '../../theme/metrics';
@@ -14,16 +14,16 @@ import { DateRail } from './DateRail';
 
 const DESCRIPTION_PREVIEW_LENGTH = 300;
 
-export function EventCard({
-  event,
-  linkedItems,
-  onPress,
-}: TimelineEntry & { onPress(): void }): ReactNode {
+interface EventCardProps extends TimelineEntry {
+  onPress(eventId: string): void;
+}
+
+export const EventCard = memo(({ event, linkedItems, onPress }: EventCardProps): ReactNode => {
   const { formatTime } = useDateFormatter();
   return (
     <View testID="event-row" style={styles.row}>
       <DateRail date={event.date} datePrecision={event.datePrecision} />
-      <Card onPress={onPress} style={styles.card}>
+      <Card onPress={() => onPress(event.id)} style={styles.card}>
         <Row isSpread canWrap gap="xs">
           <CategoryLabel category={event.category} />
           <Row gap="xs">
@@ -52,7 +52,7 @@ export function EventCard({
       </Card>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },

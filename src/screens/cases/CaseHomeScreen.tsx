@@ -1,83 +1,23 @@
-import { ComponentType, ReactNode } from 'react';
-import { SectionTabs } from '../../components/cases/SectionTabs';
-import { useDeleteCase } from '../../components/cases/useDeleteCase';
-import { ErrorBoundary } from '../../components/ui/ErrorBoundary';
-import { IconButton } from '../../components/ui/IconButton';
-import { Screen } from '../../components/ui/Screen';
-import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useMenu } from '../../components/ui/useMenu';
-import { useLockNow } from '../../hooks/useLockNow';
-import { useGetCaseQuery } from '../../store/caseApi';
-import { Case, CaseSection } from '../../types/case';
+import { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { CaseSection } from '../../types/case';
 import { ScreenProps } from '../../types/routes';
-import { EvidenceSection } from '../evidence/EvidenceSection';
-import { LogSection } from '../log/LogSection';
-import { RecordingsSection } from '../recordings/RecordingsSection';
-import { ReportsSection } from '../reports/ReportsSection';
-import { TimelineSection } from '../timeline/TimelineSection';
+import { CaseWorkspace } from './CaseWorkspace';
 
-const SECTION_COMPONENTS: Record<CaseSection, ComponentType<{ caseId: string }>> = {
-  timeline: TimelineSection,
-  evidence: EvidenceSection,
-  recordings: RecordingsSection,
-  log: LogSection,
-  reports: ReportsSection,
-};
-
+/**
+ * While this screen is preloaded it is invisible, and holds several cases on top of each other.
+ * Opening it replaces the parameters, so React keeps the chosen case and unmounts the others.
+ */
 export function CaseHomeScreen({ route, navigation }: ScreenProps<'CaseHome'>): ReactNode {
-  const { caseId, section = 'timeline' } = route.params;
-  const { data: record } = useGetCaseQuery(caseId);
-  const showMenu = useMenu();
-  const lockNow = useLockNow();
-  const deleteCase = useDeleteCase();
-  const SectionContent = SECTION_COMPONENTS[section];
-
-  function showCaseMenu(menuCase: Case): void {
-    showMenu({
-      title: menuCase.title,
-      items: [
-        {
-          title: 'Edit case',
-          icon: 'pencil-outline',
-          onPress: () => navigation.navigate('CaseForm', { caseId }),
-        },
-        {
-          title: 'New report',
-          icon: 'file-document-outline',
-          onPress: () => navigation.navigate('ReportBuilder', { caseId }),
-        },
-        lockNow !== null && { title: 'Lock now', icon: 'lock-outline', onPress: lockNow },
-        {
-          title: 'Delete case',
-          icon: 'trash-can-outline',
-          tone: 'danger',
-          onPress: async () => (await deleteCase(menuCase)) && navigation.popToTop(),
-        },
-      ],
-    });
-  }
-
-  return (
-    <Screen>
-      <ScreenHeader title={record?.title} titleVariant="title">
-        <IconButton
-          icon="magnify"
-          label="Search"
-          onPress={() => navigation.navigate('Search', { caseId })}
-        />
-        <IconButton
-          icon="dots-horizontal"
-          label="Case menu"
-          onPress={() => record && showCaseMenu(record)}
-        />
-      </ScreenHeader>
-      <SectionTabs
-        selectedSection={section}
-        onSelect={selected => navigation.setParams({ section: selected })}
-      />
-      <ErrorBoundary key={`${caseId}/${section}`}>
-        <SectionContent caseId={caseId} />
-      </ErrorBoundary>
-    </Screen>
+  const { caseId, section = 'timeline', preloadedCaseIds } = route.params;
+  const selectSection = useLatestCallback((selected: CaseSection) =>
+    navigation.setParams({ section: selected }),
   );
+
+  return (preloadedCaseIds ?? [caseId]).map(id => (
+    <View key={id} style={StyleSheet.absoluteFill}>
+      <CaseWorkspace caseId={id} section={section} onSelectSection={selectSection} />
+    </View>
+  ));
 }

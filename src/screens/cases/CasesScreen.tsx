@@ -14,12 +14,16 @@ import { QueryView } from '../../components/ui/QueryView';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { TabScreenHeader } from '../../components/ui/TabScreenHeader';
+import { useCasePreload } from '../../hooks/useCasePreload';
 import { useLockNow } from '../../hooks/useLockNow';
+import { useIsBackupReminderDueQuery } from '../../store/backupApi';
 import { useListCasesQuery } from '../../store/caseApi';
 import { spacing } from '../../theme/metrics';
 import { CaseSummary } from '../../types/case';
 
 export function CasesScreen(): ReactNode {
+  // Loads the reminder ahead of the cases, so that it cannot push a card away from a finger.
+  useIsBackupReminderDueQuery();
   const casesQuery = useListCasesQuery();
   const lockNow = useLockNow();
   return (
@@ -54,6 +58,7 @@ function NoCases(): ReactNode {
 
 function CaseList({ summaries }: { summaries: CaseSummary[] }): ReactNode {
   const navigation = useNavigation();
+  useCasePreload(summaries);
   return (
     <>
       <ScrollView contentContainerStyle={styles.list}>

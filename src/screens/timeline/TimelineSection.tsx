@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { UnsavedDraftBanner } from '../../components/forms/UnsavedDraftBanner';
 import { NEW_EVENT_FORM_NAME } from '../../components/timeline/eventFormSchema';
-import { SortToggle } from '../../components/timeline/SortToggle';
 import { TimelineFilterBar } from '../../components/timeline/TimelineFilterBar';
 import { TimelineList } from '../../components/timeline/TimelineList';
 import { Button } from '../../components/ui/Button';
@@ -15,8 +15,11 @@ import { NO_TIMELINE_FILTER } from '../../store/timelineSlice';
 
 export function TimelineSection({ caseId }: { caseId: string }): ReactNode {
   const navigation = useNavigation();
-  const { outlineQuery, filter, sortOrder, setFilter, setSortOrder } = useTimeline(caseId);
+  const { outlineQuery, filter, setFilter, setSortOrder } = useTimeline(caseId);
   const addEvent = (): void => navigation.navigate('NewEvent', { caseId });
+  const openEvent = useLatestCallback((eventId: string) =>
+    navigation.navigate('EventDetail', { eventId }),
+  );
 
   return (
     <>
@@ -48,8 +51,9 @@ export function TimelineSection({ caseId }: { caseId: string }): ReactNode {
               ) : (
                 <TimelineList
                   outline={outline}
-                  headerAction={<SortToggle sortOrder={sortOrder} onChange={setSortOrder} />}
-                  onPressEvent={eventId => navigation.navigate('EventDetail', { eventId })}
+
+                  onChangeSortOrder={setSortOrder}
+                  onPressEvent={openEvent}
                 />
               )}
               <FloatingButton label="Add event" onPress={addEvent} />
