@@ -18,6 +18,8 @@ const UNINDEXED_TEXT_PATTERN = /[\u0e00-\u109f\u1780-\u17ff\u2600-\u9fff\ud800-\
 const EXCERPT_TOKEN_COUNT = 12;
 const EXCERPT_LEADING_LENGTH = 15;
 const EXCERPT_LENGTH = 165;
+// FTS5 rejects an empty query, but accepts an empty phrase and matches nothing.
+const EMPTY_PHRASE = '""';
 const DELIMITER_SQL = `'${MATCH_DELIMITER}'`;
 
 /** SQL fragments that select the matching rows of one table. */
@@ -39,19 +41,22 @@ export function parseSearchTerms(input: string): SearchTerms {
   const prefixes = words
     .filter(word => !UNINDEXED_TEXT_PATTERN.test(word))
     .map(word => `"${word.replaceAll('"', '""')}"*`);
-  return {
-    text,
-    matchExpression: prefixes.length > 0 ? prefixes.join(' ') : null,
-    substrings: words.filter(word => UNINDEXED_TEXT_PATTERN.test(word)),
-  };
+  const substrings = words
+    .filter(word => UNINDEXED_TEXT_PATTERN.test(word))
+    .flatMap(word => word.split(/\p{Punctuation}/u))
+    .filter(substring => substring !== '');
+  return { text, matchExpression: prefixes.join(' '), substrings };
 }
 
 function listColumns(table: SearchedTable): string[] {
   return SEARCHED_COLUMNS[table].map(column => `${table}.${column}`);
 }
 
+/** `substrings` have no punctuation, and so none of LIKE's wildcards. */
 function buildSubstringConditions(table: SearchedTable, substrings: string[]): string[] {
-  return substrings.map(() => `instr(concat_ws(' ', ${listColumns(table).join(', ')}), ?)`);
+  return substrings.map(
+    () => `concat_ws(' ', ${listColumns(table).join(', ')}) LIKE '%' || ? || '%'`,
+  );
 }
 
 function buildIndexMatch(
@@ -76,27 +81,36 @@ function buildIndexMatch(
   };
 }
 
-function markSubstring(textSql: string): string {
-  return `replace(${textSql}, marked_term, ${DELIMITER_SQL} || marked_term || ${DELIMITER_SQL})`;
+function buildTermPosition(column: string): string {
+  return `nullif(instr(lower(${column}), marked_term), 0)`;
 }
 
-function buildSubstringExcerpt(column: string): string {
-  const start = `max(1, instr(${column}, marked_term) - ${EXCERPT_LEADING_LENGTH})`;
-  return `iif(${start} > 1, '…', '') || substr(${column}, ${start}, ${EXCERPT_LENGTH})`;
+/** Marks `marked_term` in `textSql`, which is all or part of `column`, as `column` spells it. */
+function buildMarkedText(column: string, textSql = column): string {
+  const spelling = `coalesce(substr(${column}, ${buildTermPosition(column)}, length(marked_term)), '')`;
+  return `replace(${textSql}, ${spelling}, ${DELIMITER_SQL} || ${spelling} || ${DELIMITER_SQL})`;
 }
 
-/** Marks only the first of `substrings`. */
+function buildScanExcerpt(column: string): string {
+  const start = `max(1, ${buildTermPosition(column)} - ${EXCERPT_LEADING_LENGTH})`;
+  return buildMarkedText(
+    column,
+    `iif(${start} > 1, '…', '') || substr(${column}, ${start}, ${EXCERPT_LENGTH})`,
+  );
+}
+
+/** Marks only the first of `substrings`, which `source` selects as `marked_term`. */
 function buildScanMatch(table: SearchedTable, substrings: string[]): TextMatch {
   const conditions = buildSubstringConditions(table, substrings);
   const excerptCases = listColumns(table)
     .filter(column => column !== `${table}.title`)
-    .map(column => `WHEN instr(${column}, marked_term) THEN ${buildSubstringExcerpt(column)}`);
+    .map(column => `WHEN ${buildTermPosition(column)} THEN ${buildScanExcerpt(column)}`);
   return {
-    source: `(SELECT ? AS marked_term) CROSS JOIN ${table} ON ${conditions.join(' AND ')}`,
+    source: `(SELECT lower(?) AS marked_term) CROSS JOIN ${table} ON ${conditions.join(' AND ')}`,
     parameters: [substrings[0], ...substrings],
     rowId: `${table}.row_id`,
-    title: markSubstring(`${table}.title`),
-    excerpt: markSubstring(`CASE ${excerptCases.join(' ')} END`),
+    title: buildMarkedText(`${table}.title`),
+    excerpt: `CASE ${excerptCases.join(' ')} END`,
   };
 }
 
@@ -104,7 +118,7 @@ export function buildTextMatch(
   table: SearchedTable,
   { matchExpression, substrings }: SearchTerms,
 ): TextMatch {
-  return matchExpression === null
+  return matchExpression === '' && substrings.length > 0
     ? buildScanMatch(table, substrings)
-    : buildIndexMatch(table, matchExpression, substrings);
+    : buildIndexMatch(table, matchExpression || EMPTY_PHRASE, substrings);
 }

@@ -25,8 +25,8 @@ export interface SearchRequest {
 /** A row matches when it has every word of `text`. */
 export interface SearchTerms {
   text: string;
-  /** An FTS5 query for the words that the index holds. Null when all words are `substrings`. */
-  matchExpression: string | null;
+  /** An FTS5 query for the words that the index holds. Empty when there are none. */
+  matchExpression: string;
   /** The words that only a scan can find. */
   substrings: string[];
 }

@@ -50,7 +50,7 @@ test.each([
 test('no text is a syntax error', async () => {
   const { runSearch } = await createSearchFixture();
   const textArbitrary = fc.string({
-    unit: fc.constantFrom(...'"\'*-+^:(){}, a\0🏠', 'OR', 'NEAR'),
+    unit: fc.constantFrom(...'"\'*-+^:(){}, a\0🏠学。', 'OR', 'NEAR'),
   });
 
   await fc.assert(
@@ -197,6 +197,9 @@ describe('text that the index cannot split into words', () => {
     ['โรงเรียน', 'ไปโรงเรียนพรุ่งนี้'],
     ['👍', 'Fine 👍'],
     ['孩子 学校', SENTENCE],
+    ['"学校"', SENTENCE],
+    ['学校。', SENTENCE],
+    ['sam说', '昨天Sam说了'],
     ['CAFE 学校', `At the café: ${SENTENCE}`],
   ])('%s finds only "%s"', async (text, description) => {
     const { runSearch, events } = await createSearchFixture(description, 'Café 孩子');
@@ -230,6 +233,22 @@ describe('text that the index cannot split into words', () => {
       { text: '明天去', isMatch: false },
       { text: '学校', isMatch: true },
       { text: '接孩子', isMatch: false },
+    ]);
+  });
+
+  test('is marked in the case in which it was written', async () => {
+    const { runSearch } = await createSearchFixture('Sam说');
+
+    expect((await runSearch('sAM说')).events.hits[0].excerptSegments).toEqual([
+      { text: 'Sam说', isMatch: true },
+    ]);
+  });
+
+  test('leaves a title without a match unmarked', async () => {
+    const { runSearch, events } = await createSearchFixture(SENTENCE);
+
+    expect((await runSearch('学校')).events.hits[0].titleSegments).toEqual([
+      { text: events[0].title, isMatch: false },
     ]);
   });
 
