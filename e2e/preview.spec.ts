@@ -101,7 +101,7 @@ test('resets to a fresh install from the panel beside the phone frame', async ({
   await page.setViewportSize({ width: 1280, height: 900 });
   await page.reload();
   const app = page.frameLocator('iframe');
-  await expect(app.getByText('My case')).toBeVisible();
+  await expect(app.getByRole('button', { name: /^My case/ })).toBeVisible();
 
   await page.getByText('Reset to a fresh install').click();
   await getButton(page, 'Erase everything in this preview').click();

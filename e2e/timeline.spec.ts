@@ -1,4 +1,4 @@
-import { getButton, getVisibleText, openSample } from './support/app';
+import { createCase, getButton, getVisibleText, openSample } from './support/app';
 import { expect, test } from './support/test';
 
 test.beforeEach(async ({ page }) => {
@@ -21,4 +21,17 @@ test('a month header jumps to the last month', async ({ page }) => {
   await page.getByRole('radio').last().click();
 
   await expect(getVisibleText(page, 'First hearing')).toBeInViewport();
+});
+
+test('a case that was preloaded behind another opens at its first row', async ({ page }) => {
+  const rows = page.getByTestId('event-row');
+  const firstRowText = await rows.first().textContent();
+  await getButton(page, 'Back').click();
+  await createCase(page, 'A newer case');
+  await getButton(page, 'Back').click();
+  await rows.first().waitFor({ state: 'attached' });
+
+  await getVisibleText(page, 'Separation').click();
+
+  await expect(rows.filter({ hasText: firstRowText, visible: true })).toBeInViewport();
 });

@@ -4,6 +4,7 @@ import {
   getVisibleText,
   openFreshInstall,
   openSample,
+  openSection,
 } from '../support/app';
 import { clearFaults, injectFault } from '../support/device';
 import { test } from '../support/test';
@@ -96,9 +97,9 @@ for (const [mode, state] of [
   test(`the timeline in the ${state} state`, async ({ page }) => {
     await openFreshInstall(page);
     await createCase(page, 'Separation');
-    await getButton(page, 'Back').click();
+    await openSection(page, 'Log');
     await injectFault(page, { methodName: 'execute', argumentText: 'FROM events', mode });
-    await getVisibleText(page, 'Separation').click();
+    await openSection(page, 'Timeline');
     await captureScreen(page, `timeline-${state}`);
   });
 }

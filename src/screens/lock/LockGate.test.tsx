@@ -35,6 +35,15 @@ test('unmounts case content on "Lock now"', async () => {
   expect(isTextMounted('Separation 2026')).toBe(false);
 });
 
+test('unmounts a preloaded timeline on "Lock now"', async () => {
+  await renderUnlockedApp(await createLockFixture());
+  await waitFor(() => expect(isTextMounted('No events yet')).toBe(true));
+
+  await pressControl('Lock now');
+
+  expect(isTextMounted('No events yet')).toBe(false);
+});
+
 test('covers the screen and hides it from screen readers in the app switcher', async () => {
   const app = await createLockFixture();
   await renderUnlockedApp(app);
