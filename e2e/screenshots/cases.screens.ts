@@ -67,7 +67,25 @@ test('search', async ({ page }) => {
   await page.getByTestId('search-hit').first().waitFor();
   await captureScreen(page, 'search-filled');
 
+  await page.getByRole('textbox').fill('schedule');
+  await captureScreen(page, 'search-tag');
+
   await page.getByRole('textbox').fill('zebra');
   await getVisibleText(page, 'No matches').waitFor();
   await captureScreen(page, 'search-no-matches');
+});
+
+test('search in a script without spaces', async ({ page }) => {
+  await openFreshInstall(page);
+  await createCase(page, 'Separation');
+  await getButton(page, 'Add event').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('没有去学校接孩子');
+  await page
+    .getByRole('textbox', { name: 'Description' })
+    .fill('星期五下午五点十分，我还在办公室开会的时候，学校打来电话，说没有人来接两个孩子。');
+  await getButton(page, 'Save event').click();
+  await getButton(page, 'Search').click();
+  await page.getByRole('textbox').fill('学校');
+  await page.getByTestId('search-hit').waitFor();
+  await captureScreen(page, 'search-chinese');
 });
