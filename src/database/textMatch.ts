@@ -15,6 +15,7 @@ type SearchedTable = keyof typeof SEARCHED_COLUMNS;
 // Thai, Lao, Burmese, Khmer, Chinese and Japanese have no spaces at which the index could split
 // words, and the index omits symbols and emoji.
 const UNINDEXED_TEXT_PATTERN = /[\u0e00-\u109f\u1780-\u17ff\u2600-\u9fff\ud800-\udbff]/;
+const SEPARATORS_ONLY_PATTERN = /^[\p{Punctuation}\p{Symbol}]*$/u;
 const EXCERPT_TOKEN_COUNT = 12;
 const EXCERPT_LEADING_LENGTH = 15;
 const EXCERPT_LENGTH = 165;
@@ -39,7 +40,7 @@ export function parseSearchTerms(input: string): SearchTerms {
   const text = input.replaceAll('\0', ' ').trim();
   const words = text.split(/\s+/);
   const prefixes = words
-    .filter(word => !UNINDEXED_TEXT_PATTERN.test(word))
+    .filter(word => !UNINDEXED_TEXT_PATTERN.test(word) && !SEPARATORS_ONLY_PATTERN.test(word))
     .map(word => `"${word.replaceAll('"', '""')}"*`);
   const substrings = words
     .filter(word => UNINDEXED_TEXT_PATTERN.test(word))

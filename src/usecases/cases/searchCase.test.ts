@@ -197,6 +197,7 @@ describe('text that the index cannot split into words', () => {
     ['โรงเรียน', 'ไปโรงเรียนพรุ่งนี้'],
     ['👍', 'Fine 👍'],
     ['孩子 学校', SENTENCE],
+    ['学校 - 孩子', SENTENCE],
     ['"学校"', SENTENCE],
     ['学校。', SENTENCE],
     ['sam说', '昨天Sam说了'],
