@@ -7,7 +7,7 @@ const MAX_PRELOADED_CASE_COUNT = 3;
 // Mounting views during a native transition would make it stutter.
 const BACK_TRANSITION_DURATION_MS = 400;
 
-/** While the calling screen has focus, renders the first of `cases` unseen, so they open at once. */
+/** Preloads the timelines of the leading `cases` whenever the calling screen has focus. */
 export function useCasePreload(cases: Case[]): void {
   const navigation = useNavigation();
   const delayMsRef = useRef(0);

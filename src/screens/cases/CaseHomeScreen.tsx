@@ -1,7 +1,5 @@
 import { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
-import { CaseSection } from '../../types/case';
 import { ScreenProps } from '../../types/routes';
 import { CaseWorkspace } from './CaseWorkspace';
 
@@ -11,13 +9,9 @@ import { CaseWorkspace } from './CaseWorkspace';
  */
 export function CaseHomeScreen({ route, navigation }: ScreenProps<'CaseHome'>): ReactNode {
   const { caseId, section = 'timeline', preloadedCaseIds } = route.params;
-  const selectSection = useLatestCallback((selected: CaseSection) =>
-    navigation.setParams({ section: selected }),
-  );
-
   return (preloadedCaseIds ?? [caseId]).map(id => (
     <View key={id} style={StyleSheet.absoluteFill}>
-      <CaseWorkspace caseId={id} section={section} onSelectSection={selectSection} />
+      <CaseWorkspace caseId={id} section={section} />
     </View>
   ));
 }

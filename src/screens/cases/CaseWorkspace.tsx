@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ComponentType, ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { SectionTabs } from '../../components/cases/SectionTabs';
 import { useDeleteCase } from '../../components/cases/useDeleteCase';
 import { ErrorBoundary } from '../../components/ui/ErrorBoundary';
@@ -28,15 +29,17 @@ const SECTION_COMPONENTS: Record<CaseSection, ComponentType<{ caseId: string }>>
 interface CaseWorkspaceProps {
   caseId: string;
   section: CaseSection;
-  onSelectSection(section: CaseSection): void;
 }
 
-export function CaseWorkspace({ caseId, section, onSelectSection }: CaseWorkspaceProps): ReactNode {
+export function CaseWorkspace({ caseId, section }: CaseWorkspaceProps): ReactNode {
   const navigation = useNavigation<ScreenProps<'CaseHome'>['navigation']>();
   const { data: record } = useGetCaseQuery(caseId);
   const showMenu = useMenu();
   const lockNow = useLockNow();
   const deleteCase = useDeleteCase();
+  const selectSection = useLatestCallback((selected: CaseSection) =>
+    navigation.setParams({ section: selected }),
+  );
   const SectionContent = SECTION_COMPONENTS[section];
 
   function showCaseMenu(menuCase: Case): void {
@@ -78,8 +81,8 @@ export function CaseWorkspace({ caseId, section, onSelectSection }: CaseWorkspac
           onPress={() => record && showCaseMenu(record)}
         />
       </ScreenHeader>
-      <SectionTabs selectedSection={section} onSelect={onSelectSection} />
-      <ErrorBoundary key={`${caseId}/${section}`}>
+      <SectionTabs selectedSection={section} onSelect={selectSection} />
+      <ErrorBoundary key={section}>
         <SectionContent caseId={caseId} />
       </ErrorBoundary>
     </Screen>

@@ -22,7 +22,7 @@ import { spacing } from '../../theme/metrics';
 import { CaseSummary } from '../../types/case';
 
 export function CasesScreen(): ReactNode {
-  // Loads the reminder ahead of the cases, so that it cannot push a card away from a finger.
+  // Loads the reminder ahead of the cases, so that its banner causes no layout shift.
   useIsBackupReminderDueQuery();
   const casesQuery = useListCasesQuery();
   const lockNow = useLockNow();

@@ -51,7 +51,6 @@ export function TimelineSection({ caseId }: { caseId: string }): ReactNode {
               ) : (
                 <TimelineList
                   outline={outline}
-
                   onChangeSortOrder={setSortOrder}
                   onPressEvent={openEvent}
                 />
