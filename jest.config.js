@@ -26,7 +26,8 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts'],
-      setupFilesAfterEnv: ['<rootDir>/test/setup/cleanup.ts', '<rootDir>/test/setup/native.ts'],
+      // In this order, the app is unmounted before its database is closed.
+      setupFilesAfterEnv: ['<rootDir>/test/setup/native.ts', '<rootDir>/test/setup/cleanup.ts'],
       transformIgnorePatterns,
     },
   ],
