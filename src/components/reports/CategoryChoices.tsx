@@ -1,7 +1,5 @@
 import { ReactNode } from 'react';
-import { EVENT_CATEGORIES } from '../../types/event';
-import { toggleMember } from '../../utils/arrays';
-import { CategoryChip } from '../timeline/CategoryChip';
+import { CategoryFilterChips } from '../timeline/CategoryFilterChips';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Section } from '../ui/Section';
@@ -19,15 +17,10 @@ export function CategoryChoices({
           isSelected={categories.length === 0}
           onPress={() => onChange({ categories: [] })}
         />
-        {EVENT_CATEGORIES.map(category => (
-          <CategoryChip
-            key={category}
-            role="checkbox"
-            category={category}
-            isSelected={categories.includes(category)}
-            onPress={() => onChange({ categories: toggleMember(categories, category) })}
-          />
-        ))}
+        <CategoryFilterChips
+          selectedCategories={categories}
+          onChange={selected => onChange({ categories: selected })}
+        />
       </ChipGroup>
     </Section>
   );

@@ -1,11 +1,9 @@
 import { memo, ReactNode } from 'react';
 import { NO_TIMELINE_FILTER, TimelineFilter } from '../../store/timelineSlice';
-import { EVENT_CATEGORIES } from '../../types/event';
-import { toggleMember } from '../../utils/arrays';
 import { formatInteger } from '../../utils/format';
 import { Chip } from '../ui/Chip';
 import { ChipBar } from '../ui/ChipBar';
-import { CategoryChip } from './CategoryChip';
+import { CategoryFilterChips } from './CategoryFilterChips';
 
 interface TimelineFilterBarProps {
   filter: TimelineFilter;
@@ -29,15 +27,10 @@ export const TimelineFilterBar = memo(
           isSelected={isKeyOnly}
           onPress={() => onChange({ categories, isKeyOnly: !isKeyOnly })}
         />
-        {EVENT_CATEGORIES.map(category => (
-          <CategoryChip
-            key={category}
-            role="checkbox"
-            category={category}
-            isSelected={categories.includes(category)}
-            onPress={() => onChange({ categories: toggleMember(categories, category), isKeyOnly })}
-          />
-        ))}
+        <CategoryFilterChips
+          selectedCategories={categories}
+          onChange={selected => onChange({ categories: selected, isKeyOnly })}
+        />
       </ChipBar>
     );
   },
